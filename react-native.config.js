@@ -1,0 +1,4 @@
+module.exports = {
+  // Run `npx react-native-asset` after adding or removing a font.
+  assets: ['./assets/fonts'],
+};
