@@ -1,0 +1,172 @@
+"""Create inspection data tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from geoalchemy2 import Geometry
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+TEXT = sa.Text(collation="C")
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
+    op.create_table(
+        "areas",
+        sa.Column("id", TEXT, nullable=False),
+        sa.Column("last_refreshed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
+    )
+    op.create_table(
+        "neighborhoods",
+        sa.Column("id", TEXT, nullable=False),
+        sa.Column("area_id", TEXT, nullable=False),
+        sa.Column("name", TEXT, nullable=False),
+        sa.Column(
+            "boundary",
+            Geometry(geometry_type="MULTIPOLYGON", srid=4326, spatial_index=False),
+            nullable=False,
+        ),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("east", sa.Double(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_neighborhoods_area_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_neighborhoods")),
+    )
+    op.create_index(
+        "idx_neighborhoods_boundary",
+        "neighborhoods",
+        ["boundary"],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(op.f("ix_neighborhoods_area_id"), "neighborhoods", ["area_id"], unique=False)
+    op.create_table(
+        "places",
+        sa.Column("id", TEXT, nullable=False),
+        sa.Column("area_id", TEXT, nullable=False),
+        sa.Column("partition_id", TEXT, nullable=False),
+        sa.Column("source_record_id", TEXT, nullable=False),
+        sa.Column("name", TEXT, nullable=False),
+        sa.Column("alternative_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "restaurant",
+                "cafe",
+                "takeaway",
+                "other",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_food_shop", sa.Boolean(), nullable=False),
+        sa.Column("street_address", TEXT, nullable=False),
+        sa.Column("locality", TEXT, nullable=True),
+        sa.Column("postcode", TEXT, nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "location",
+            Geometry(geometry_type="POINT", srid=4326, spatial_index=False),
+            sa.Computed(
+                "ST_SetSRID(ST_MakePoint(lng, lat), 4326)",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("neighborhood_id", TEXT, nullable=True),
+        sa.Column("source_grade", TEXT, nullable=True),
+        sa.Column("source_score", sa.Integer(), nullable=True),
+        sa.Column(
+            "verdict",
+            sa.Enum(
+                "clean", "mid", "cooked", "unrated", name="verdict", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("verdict_version", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "closed_by_authority",
+                "grade_pending",
+                "new_rating_pending",
+                name="placestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("inspection_date", sa.Date(), nullable=True),
+        sa.Column(
+            "component_scores",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("has_history", sa.Boolean(), nullable=False),
+        sa.Column("has_violations", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_places_area_id")),
+        sa.ForeignKeyConstraint(
+            ["neighborhood_id"],
+            ["neighborhoods.id"],
+            name=op.f("fk_places_neighborhood_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(
+        "idx_places_location", "places", ["location"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(op.f("ix_places_neighborhood_id"), "places", ["neighborhood_id"], unique=False)
+    op.create_index(
+        op.f("ix_places_partition_id_source_record_id"),
+        "places",
+        ["partition_id", "source_record_id"],
+        unique=False,
+    )
+    op.create_table(
+        "inspections",
+        sa.Column("place_id", TEXT, nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("type", TEXT, nullable=True),
+        sa.Column("grade", TEXT, nullable=True),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("result", TEXT, nullable=True),
+        sa.Column("are_violations_published", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_inspections_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("place_id", "position", name=op.f("pk_inspections")),
+    )
+    op.create_table(
+        "violations",
+        sa.Column("place_id", TEXT, nullable=False),
+        sa.Column("inspection_position", sa.SmallInteger(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("code", TEXT, nullable=True),
+        sa.Column("description", TEXT, nullable=False),
+        sa.Column("critical", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_violations_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "place_id", "inspection_position", "position", name=op.f("pk_violations")
+        ),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("violations")
+    op.drop_table("inspections")
+    op.drop_table("places")
+    op.drop_table("neighborhoods")
+    op.drop_table("areas")

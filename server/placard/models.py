@@ -1,0 +1,130 @@
+"""The stored inspection data. The schema changes only through migrations."""
+
+import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from geoalchemy2 import Geometry, WKBElement
+from sqlalchemy import (
+    Computed,
+    DateTime,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    SmallInteger,
+    Text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from placard.enums import Category, PlaceStatus, Verdict
+
+
+def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        # Byte order: keys compare faster, and sorting does not depend on the database's locale.
+        str: Text(collation="C"),
+        datetime.datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_list_enum_values),
+    }
+
+
+class Area(Base):
+    """The stored state of an area that `placard.areas.catalog` defines."""
+
+    __tablename__ = "areas"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    last_refreshed_at: Mapped[datetime.datetime | None]
+
+
+class Neighborhood(Base):
+    __tablename__ = "neighborhoods"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"), index=True)
+    name: Mapped[str]
+    """Readable and unique within the area; a UK ward includes its borough."""
+    boundary: Mapped[WKBElement] = mapped_column(Geometry("MULTIPOLYGON", srid=4326))
+    west: Mapped[float]
+    south: Mapped[float]
+    east: Mapped[float]
+    north: Mapped[float]
+
+
+class Place(Base):
+    __tablename__ = "places"
+    __table_args__ = (Index(None, "partition_id", "source_record_id"),)
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"))
+    partition_id: Mapped[str]
+    source_record_id: Mapped[str]
+    name: Mapped[str]
+    alternative_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    category: Mapped[Category]
+    is_food_shop: Mapped[bool]
+    street_address: Mapped[str]
+    locality: Mapped[str | None]
+    postcode: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    location: Mapped[WKBElement | None] = mapped_column(
+        Geometry("POINT", srid=4326),
+        Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)", persisted=True),
+    )
+    neighborhood_id: Mapped[str | None] = mapped_column(
+        ForeignKey("neighborhoods.id", ondelete="SET NULL"), index=True
+    )
+    source_grade: Mapped[str | None]
+    source_score: Mapped[int | None]
+    verdict: Mapped[Verdict]
+    verdict_version: Mapped[int] = mapped_column(SmallInteger)
+    status: Mapped[PlaceStatus]
+    inspection_date: Mapped[datetime.date | None]
+    component_scores: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
+    has_history: Mapped[bool]
+    has_violations: Mapped[bool]
+    updated_at: Mapped[datetime.datetime]
+
+
+class Inspection(Base):
+    __tablename__ = "inspections"
+
+    place_id: Mapped[str] = mapped_column(
+        ForeignKey("places.id", ondelete="CASCADE"), primary_key=True
+    )
+    position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
+    """0 is the newest inspection of the place."""
+    date: Mapped[datetime.date]
+    type: Mapped[str | None]
+    grade: Mapped[str | None]
+    score: Mapped[int | None]
+    result: Mapped[str | None]
+    are_violations_published: Mapped[bool]
+
+
+class Violation(Base):
+    __tablename__ = "violations"
+
+    place_id: Mapped[str] = mapped_column(
+        ForeignKey("places.id", ondelete="CASCADE"), primary_key=True
+    )
+    inspection_position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
+    position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
+    code: Mapped[str | None]
+    description: Mapped[str]
+    critical: Mapped[bool | None]
