@@ -1,0 +1,116 @@
+"""One place with its inspection history."""
+
+from collections import defaultdict
+from dataclasses import asdict
+from typing import Any
+from urllib.parse import quote
+
+from sqlalchemy import JSON, Label, bindparam, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from placard import models
+from placard.areas.catalog import AREAS_BY_ID
+from placard.errors import PlaceNotFoundError
+from placard.grading.fhrs import assess_component
+from placard.grading.rules import GradingRules
+from placard.models import Base, Place
+from placard.places.notes import create_notes, create_source_note
+from placard.places.schemas import Badge, ComponentScore, Inspection, PlaceDetail, Violation
+from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
+
+
+def _aggregate_rows(model: type[models.Inspection | models.Violation]) -> Label[Any]:
+    """Return the place's rows of `model` as a JSON array in `position` order, or NULL for none."""
+    rows = aggregate_order_by(
+        Base.metadata.tables[model.__tablename__].table_valued(), model.position
+    )
+    aggregate = select(func.json_agg(rows, type_=JSON)).where(model.place_id == Place.id)
+    return aggregate.label(f"{model.__tablename__}_json")
+
+
+# One statement reads one snapshot, so a concurrent load cannot mix a grade with another's history.
+SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
+    Place.source_record_id,
+    Place.neighborhood_id,
+    Place.component_scores,
+    Place.has_history,
+    Place.has_violations,
+    Place.updated_at,
+    _aggregate_rows(models.Inspection),
+    _aggregate_rows(models.Violation),
+).where(Place.id == bindparam("place_id"))
+
+
+def _format_score(grading: GradingRules, score: int | None) -> str | None:
+    if score is None or grading.score_unit is None:
+        return None
+    return grading.score_unit.format_score(score)
+
+
+def _group_violations(rows: list[dict[str, Any]]) -> dict[int, list[Violation]]:
+    """Return the violations by inspection position, critical first and otherwise as published."""
+    violations_by_position = defaultdict(list)
+    for row in sorted(rows, key=lambda row: not row["critical"]):
+        violations_by_position[row["inspection_position"]].append(Violation.model_validate(row))
+    return violations_by_position
+
+
+def _create_inspection(
+    row: dict[str, Any], violations: list[Violation], grading: GradingRules
+) -> Inspection:
+    assessment = grading.assess_grade(row["grade"], row["score"])
+    is_graded = row["grade"] is not None or assessment.scale_step_index is not None
+    badge = Badge(text=assessment.badge_text, caption=assessment.badge_caption)
+    return Inspection(
+        **row,
+        id=f"{row['place_id']}-{row['position']}",
+        score_label=_format_score(grading, row["score"]),
+        grade_label=assessment.label if is_graded else None,
+        badge=badge if is_graded else None,
+        verdict=assessment.verdict,
+        violations=violations if row["are_violations_published"] else None,
+    )
+
+
+def _create_component_scores(rows: list[dict[str, Any]] | None) -> list[ComponentScore] | None:
+    if not rows:
+        return None
+    return [
+        ComponentScore(**row, **asdict(assess_component(row["label"], row["value"])))
+        for row in rows
+    ]
+
+
+async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceDetail:
+    # PostgreSQL text cannot hold U+0000, so no stored ID has one.
+    is_storable = "\0" not in place_id
+    result = (
+        await connection.execute(SELECT_DETAIL, {"place_id": place_id}) if is_storable else None
+    )
+    row = result and result.first()
+    if not row:
+        raise PlaceNotFoundError("No place has this id.")
+
+    publisher = AREAS_BY_ID[row.area_id].publisher
+    grading = publisher.grading
+    violations_by_position = _group_violations(row.violations_json or [])
+    inspections = [
+        _create_inspection(inspection, violations_by_position[inspection["position"]], grading)
+        for inspection in row.inspections_json or []
+    ]
+    url_template = publisher.record_url_template
+    fields = get_summary_fields(row) | {
+        "score_label": _format_score(grading, row.source_score),
+        "scale_step_index": grading.assess_grade(
+            row.source_grade, row.source_score
+        ).scale_step_index,
+        "component_scores": _create_component_scores(row.component_scores),
+        "inspections": inspections,
+        "official_url": url_template.format(record_id=quote(row.source_record_id, safe="")),
+        "is_official_url_place_specific": "{record_id}" in url_template,
+    }
+    place = PlaceDetail(**fields, notes=[], source_note=None)
+    place.notes = create_notes(place)
+    place.source_note = create_source_note(place)
+    return place

@@ -1,0 +1,51 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from placard.database import DatabaseConnection
+from placard.errors import (
+    DatabaseUnavailableError,
+    InvalidParameterError,
+    PlaceNotFoundError,
+    describe_errors,
+)
+from placard.places.bounds import list_places_in_bounds
+from placard.places.detail import get_place_detail
+from placard.places.nearby import list_places_by_distance
+from placard.places.parameters import NearbyParameters, PlaceListParameters, parse_bounding_box
+from placard.places.schemas import NearbyPlaceList, PlaceDetail, PlaceList
+from placard.search.repository import search_places
+
+router = APIRouter(
+    prefix="/places",
+    tags=["places"],
+    responses=describe_errors(InvalidParameterError, DatabaseUnavailableError),
+)
+
+
+@router.get("")
+async def list_places(
+    parameters: Annotated[PlaceListParameters, Query()], connection: DatabaseConnection
+) -> PlaceList:
+    """Search by name with `q`, or list the places in `bbox`. Exactly one of the two is required."""
+    if parameters.bbox is not None:
+        bbox = parse_bounding_box(parameters.bbox)
+        return await list_places_in_bounds(connection, bbox, parameters.verdict)
+    assert parameters.q is not None
+    return await search_places(
+        connection, parameters.q, parameters.area_id, parameters.limit, parameters.offset
+    )
+
+
+@router.get("/nearby")
+async def list_nearby_places(
+    parameters: Annotated[NearbyParameters, Query()], connection: DatabaseConnection
+) -> NearbyPlaceList:
+    """List the places within `radius` meters, nearest first."""
+    return await list_places_by_distance(connection, parameters)
+
+
+@router.get("/{id}", responses=describe_errors(PlaceNotFoundError))
+async def get_place(id: str, connection: DatabaseConnection) -> PlaceDetail:
+    """Return a place with its grade and its inspection history."""
+    return await get_place_detail(connection, id)
