@@ -1,4 +1,8 @@
-"""The stored inspection data. The schema changes only through migrations."""
+"""The stored inspection data. The schema changes only through migrations.
+
+The bulk-loaded tables have no foreign keys to `areas` and `places`: the loader is their only
+writer and keeps them consistent, and a check per row would cost more than the load itself.
+"""
 
 import datetime
 from enum import StrEnum
@@ -10,7 +14,6 @@ from sqlalchemy import (
     DateTime,
     Enum,
     ForeignKey,
-    Index,
     MetaData,
     SmallInteger,
     Text,
@@ -51,6 +54,40 @@ class Area(Base):
     last_refreshed_at: Mapped[datetime.datetime | None]
 
 
+class PartitionLoad(Base):
+    """The last successful load of a partition, written in the same transaction as its places."""
+
+    __tablename__ = "partition_loads"
+
+    partition_id: Mapped[str] = mapped_column(primary_key=True)
+    feed_version: Mapped[str | None]
+    verdict_version: Mapped[int] = mapped_column(SmallInteger)
+    place_count: Mapped[int]
+    rated_count: Mapped[int]
+    inspection_count: Mapped[int]
+    violation_count: Mapped[int]
+    added_count: Mapped[int]
+    changed_count: Mapped[int]
+    removed_count: Mapped[int]
+    rejected_count: Mapped[int]
+    unknown_value_counts: Mapped[dict[str, int]] = mapped_column(JSONB)
+    """Occurrences by field name."""
+    newest_inspection_date: Mapped[datetime.date | None]
+
+
+class SourceRun(Base):
+    """The outcome of the latest runs of a source, from which the metrics are read."""
+
+    __tablename__ = "source_runs"
+
+    source_id: Mapped[str] = mapped_column(primary_key=True)
+    last_started_at: Mapped[datetime.datetime]
+    """The start of the last run that finished, with or without failures."""
+    last_success_at: Mapped[datetime.datetime | None]
+    duration_seconds: Mapped[float]
+    failed_partition_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
 class Neighborhood(Base):
     __tablename__ = "neighborhoods"
 
@@ -67,12 +104,12 @@ class Neighborhood(Base):
 
 class Place(Base):
     __tablename__ = "places"
-    __table_args__ = (Index(None, "partition_id", "source_record_id"),)
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"))
-    partition_id: Mapped[str]
+    area_id: Mapped[str]
+    partition_id: Mapped[str] = mapped_column(index=True)
     source_record_id: Mapped[str]
+    """The source's current key, which differs from the one in `id` after a reissue."""
     name: Mapped[str]
     alternative_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     category: Mapped[Category]
@@ -98,15 +135,15 @@ class Place(Base):
     component_scores: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
     has_history: Mapped[bool]
     has_violations: Mapped[bool]
+    content_digest: Mapped[bytes]
+    """A hash of the place and its history, by which a reload finds the unchanged places."""
     updated_at: Mapped[datetime.datetime]
 
 
 class Inspection(Base):
     __tablename__ = "inspections"
 
-    place_id: Mapped[str] = mapped_column(
-        ForeignKey("places.id", ondelete="CASCADE"), primary_key=True
-    )
+    place_id: Mapped[str] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     """0 is the newest inspection of the place."""
     date: Mapped[datetime.date]
@@ -120,9 +157,7 @@ class Inspection(Base):
 class Violation(Base):
     __tablename__ = "violations"
 
-    place_id: Mapped[str] = mapped_column(
-        ForeignKey("places.id", ondelete="CASCADE"), primary_key=True
-    )
+    place_id: Mapped[str] = mapped_column(primary_key=True)
     inspection_position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     code: Mapped[str | None]

@@ -20,6 +20,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_areas")),
     )
     op.create_table(
+        "partition_loads",
+        sa.Column("partition_id", TEXT, nullable=False),
+        sa.Column("feed_version", TEXT, nullable=True),
+        sa.Column("verdict_version", sa.SmallInteger(), nullable=False),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.Column("rated_count", sa.Integer(), nullable=False),
+        sa.Column("inspection_count", sa.Integer(), nullable=False),
+        sa.Column("violation_count", sa.Integer(), nullable=False),
+        sa.Column("added_count", sa.Integer(), nullable=False),
+        sa.Column("changed_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("unknown_value_counts", postgresql.JSONB(), nullable=False),
+        sa.Column("newest_inspection_date", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("partition_id", name=op.f("pk_partition_loads")),
+    )
+    op.create_table(
+        "source_runs",
+        sa.Column("source_id", TEXT, nullable=False),
+        sa.Column("last_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=False),
+        sa.Column("failed_partition_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("source_id", name=op.f("pk_source_runs")),
+    )
+    op.create_table(
         "neighborhoods",
         sa.Column("id", TEXT, nullable=False),
         sa.Column("area_id", TEXT, nullable=False),
@@ -112,8 +138,8 @@ def upgrade() -> None:
         ),
         sa.Column("has_history", sa.Boolean(), nullable=False),
         sa.Column("has_violations", sa.Boolean(), nullable=False),
+        sa.Column("content_digest", sa.LargeBinary(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_places_area_id")),
         sa.ForeignKeyConstraint(
             ["neighborhood_id"],
             ["neighborhoods.id"],
@@ -126,12 +152,7 @@ def upgrade() -> None:
         "idx_places_location", "places", ["location"], unique=False, postgresql_using="gist"
     )
     op.create_index(op.f("ix_places_neighborhood_id"), "places", ["neighborhood_id"], unique=False)
-    op.create_index(
-        op.f("ix_places_partition_id_source_record_id"),
-        "places",
-        ["partition_id", "source_record_id"],
-        unique=False,
-    )
+    op.create_index(op.f("ix_places_partition_id"), "places", ["partition_id"], unique=False)
     op.create_table(
         "inspections",
         sa.Column("place_id", TEXT, nullable=False),
@@ -142,9 +163,6 @@ def upgrade() -> None:
         sa.Column("score", sa.Integer(), nullable=True),
         sa.Column("result", TEXT, nullable=True),
         sa.Column("are_violations_published", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["places.id"], name=op.f("fk_inspections_place_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("place_id", "position", name=op.f("pk_inspections")),
     )
     op.create_table(
@@ -155,9 +173,6 @@ def upgrade() -> None:
         sa.Column("code", TEXT, nullable=True),
         sa.Column("description", TEXT, nullable=False),
         sa.Column("critical", sa.Boolean(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["places.id"], name=op.f("fk_violations_place_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint(
             "place_id", "inspection_position", "position", name=op.f("pk_violations")
         ),
@@ -169,4 +184,6 @@ def downgrade() -> None:
     op.drop_table("inspections")
     op.drop_table("places")
     op.drop_table("neighborhoods")
+    op.drop_table("source_runs")
+    op.drop_table("partition_loads")
     op.drop_table("areas")

@@ -1,0 +1,175 @@
+"""Bulk writes of places with their inspections and violations."""
+
+import json
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from functools import lru_cache
+from typing import Any, cast
+
+import psycopg
+from psycopg.types.json import Jsonb
+from sqlalchemy import Connection, func, select, text
+
+from placard.grading.rules import VERDICT_VERSION
+from placard.ingestion.changes import PlaceChanges
+from placard.ingestion.content import PlaceContent
+from placard.ingestion.records import ComponentScoreRecord
+
+Row = tuple[Any, ...]
+ContentsById = Mapping[str, PlaceContent]
+
+PLACE_COLUMN_TYPES = {
+    "id": "text",
+    "area_id": "text",
+    "partition_id": "text",
+    "source_record_id": "text",
+    "name": "text",
+    "alternative_names": "text[]",
+    "category": "text",
+    "is_food_shop": "bool",
+    "street_address": "text",
+    "locality": "text",
+    "postcode": "text",
+    "lat": "float8",
+    "lng": "float8",
+    "source_grade": "text",
+    "source_score": "int4",
+    "verdict": "text",
+    "verdict_version": "int2",
+    "status": "text",
+    "inspection_date": "date",
+    "component_scores": "jsonb",
+    "has_history": "bool",
+    "has_violations": "bool",
+    "content_digest": "bytea",
+    "updated_at": "timestamptz",
+}
+INSPECTION_COLUMN_TYPES = {
+    "place_id": "text",
+    "position": "int2",
+    "date": "date",
+    "type": "text",
+    "grade": "text",
+    "score": "int4",
+    "result": "text",
+    "are_violations_published": "bool",
+}
+VIOLATION_COLUMN_TYPES = {
+    "place_id": "text",
+    "inspection_position": "int2",
+    "position": "int2",
+    "code": "text",
+    "description": "text",
+    "critical": "bool",
+}
+
+
+@lru_cache(maxsize=1024)
+def _serialize_component_scores(scores: tuple[ComponentScoreRecord, ...]) -> Jsonb:
+    return Jsonb(json.dumps([score._asdict() for score in scores]), dumps=str)
+
+
+def _generate_inspection_rows(contents: ContentsById) -> Iterator[Row]:
+    for place_id, content in contents.items():
+        for position, inspection in enumerate(content.record.inspections):
+            date, type_name, grade, score, result, violations = inspection
+            yield place_id, position, date, type_name, grade, score, result, violations is not None
+
+
+def _generate_violation_rows(contents: ContentsById) -> Iterator[Row]:
+    for place_id, content in contents.items():
+        for inspection_position, inspection in enumerate(content.record.inspections):
+            for position, (code, description, critical) in enumerate(inspection.violations or ()):
+                yield place_id, inspection_position, position, code, description, critical
+
+
+class PlaceWriter:
+    """Writes one partition's places in the caller's transaction and records their IDs."""
+
+    def __init__(self, connection: Connection, partition_id: str, area_id: str) -> None:
+        self.changes = PlaceChanges(partition_id, area_id)
+        self._connection = connection
+        self._updated_at = connection.scalar(select(func.now()))
+
+    def insert_places(self, contents: ContentsById) -> None:
+        if not contents:
+            return
+        self._copy_rows("places", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
+        self._insert_histories(contents)
+        self.changes.added_ids.extend(contents)
+
+    def update_places(self, contents: ContentsById) -> None:
+        if not contents:
+            return
+        columns = ", ".join(PLACE_COLUMN_TYPES)
+        assignments = ", ".join(f"{name} = staged.{name}" for name in PLACE_COLUMN_TYPES)
+        self._connection.execute(
+            text(f"CREATE TEMPORARY TABLE staged AS SELECT {columns} FROM places WITH NO DATA")
+        )
+        self._copy_rows("staged", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
+        self._connection.execute(
+            text(f"UPDATE places SET {assignments} FROM staged WHERE places.id = staged.id")
+        )
+        self._connection.execute(text("DROP TABLE staged"))
+        self._delete_histories(list(contents))
+        self._insert_histories(contents)
+        self.changes.changed_ids.extend(contents)
+
+    def delete_places(self, place_ids: Sequence[str]) -> None:
+        if not place_ids:
+            return
+        self._delete_histories(place_ids)
+        self._connection.execute(
+            text("DELETE FROM places WHERE id = ANY(:ids)"), {"ids": place_ids}
+        )
+        self.changes.removed_ids.extend(place_ids)
+
+    def _insert_histories(self, contents: ContentsById) -> None:
+        self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
+        self._copy_rows("violations", VIOLATION_COLUMN_TYPES, _generate_violation_rows(contents))
+
+    def _delete_histories(self, place_ids: Sequence[str]) -> None:
+        for table_name in ("violations", "inspections"):
+            self._connection.execute(
+                text(f"DELETE FROM {table_name} WHERE place_id = ANY(:ids)"), {"ids": place_ids}
+            )
+
+    def _generate_place_rows(self, contents: ContentsById) -> Iterator[Row]:
+        for place_id, (record, verdict, status, digest) in contents.items():
+            lat, lng = record.coordinates or (None, None)
+            scores = record.component_scores
+            yield (
+                place_id,
+                self.changes.area_id,
+                self.changes.partition_id,
+                record.source_record_id,
+                record.name,
+                list(record.alternative_names),
+                record.category,
+                record.is_food_shop,
+                record.street_address,
+                record.locality,
+                record.postcode,
+                lat,
+                lng,
+                record.source_grade,
+                record.source_score,
+                verdict,
+                VERDICT_VERSION,
+                status,
+                record.inspection_date,
+                _serialize_component_scores(scores) if scores else None,
+                bool(record.inspections),
+                any(inspection.violations for inspection in record.inspections),
+                digest,
+                self._updated_at,
+            )
+
+    def _copy_rows(
+        self, table_name: str, column_types: Mapping[str, str], rows: Iterable[Row]
+    ) -> None:
+        driver = cast(psycopg.Connection[Row], self._connection.connection.driver_connection)
+        statement = f"COPY {table_name} ({', '.join(column_types)}) FROM STDIN (FORMAT BINARY)"
+        with driver.cursor() as cursor, cursor.copy(statement) as copy:
+            copy.set_types(list(column_types.values()))
+            for row in rows:
+                copy.write_row(row)
