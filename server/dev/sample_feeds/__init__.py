@@ -1,0 +1,1 @@
+"""Fictional feeds in each source's wire layout, for development and acceptance tests."""
