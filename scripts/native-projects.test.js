@@ -1,0 +1,16 @@
+const { readFileSync } = require('node:fs');
+
+const { version } = require('../package.json');
+
+// Gradle reads the version from package.json; Xcode cannot.
+test('MARKETING_VERSION equals the package.json version in both Xcode configurations', () => {
+  const project = readFileSync(
+    require.resolve('../ios/Placard.xcodeproj/project.pbxproj'),
+    'utf8',
+  );
+
+  expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([
+    version,
+    version,
+  ]);
+});
