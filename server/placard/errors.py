@@ -1,12 +1,13 @@
 """Typed API errors and their mapping to responses."""
 
-from typing import Any
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any, ClassVar
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from fastapi.responses import JSONResponse, PlainTextResponse, Response
+from starlette.exceptions import HTTPException
 
 from placard.schemas import ErrorResponse
 
@@ -14,6 +15,7 @@ from placard.schemas import ErrorResponse
 class ApiError(Exception):
     status_code: int
     code: str
+    headers: ClassVar[Mapping[str, str]] = {}
 
 
 class PlaceNotFoundError(ApiError):
@@ -30,13 +32,6 @@ class AreaNotFoundError(ApiError):
     code = "area_not_found"
 
 
-class BodyTooLargeError(ApiError):
-    """The request body is over the size limit."""
-
-    status_code = 413
-    code = "body_too_large"
-
-
 class InvalidParameterError(ApiError):
     """A parameter is missing or invalid; `detail` names it."""
 
@@ -49,6 +44,7 @@ class RateLimitError(ApiError):
 
     status_code = 429
     code = "rate_limited"
+    headers: ClassVar = {"Retry-After": "60"}
 
 
 class DatabaseUnavailableError(ApiError):
@@ -56,6 +52,7 @@ class DatabaseUnavailableError(ApiError):
 
     status_code = 503
     code = "database_unavailable"
+    headers: ClassVar = {"Retry-After": "5"}
 
 
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
@@ -69,24 +66,34 @@ def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, A
     }
 
 
-def create_error_response(error: ApiError) -> JSONResponse:
-    body = ErrorResponse(error=error.code, detail=str(error))
-    return JSONResponse(body.model_dump(), error.status_code)
+def _create_error_response(
+    status_code: int, code: str, detail: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(error=code, detail=detail)
+    return JSONResponse(body.model_dump(), status_code, headers)
+
+
+async def _handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+    return _create_error_response(error.status_code, error.code, str(error), error.headers)
+
+
+async def _handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    causes = (f"{'.'.join(map(str, cause['loc']))}: {cause['msg']}" for cause in error.errors())
+    return await _handle_api_error(request, InvalidParameterError("; ".join(causes)))
+
+
+async def _handle_http_error(request: Request, error: HTTPException) -> Response:
+    """Give the framework's own errors, such as an unknown path, the API's error shape."""
+    status = HTTPStatus(error.status_code)
+    if status is HTTPStatus.BAD_REQUEST:
+        return await _handle_api_error(request, InvalidParameterError("body: expected JSON"))
+    if status is HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        # Starlette itself answers in plain text when Content-Length is over the limit.
+        return PlainTextResponse(error.detail, status)
+    return _create_error_response(status, status.name.lower(), error.detail, error.headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return create_error_response(error)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        causes = (f"{'.'.join(map(str, cause['loc']))}: {cause['msg']}" for cause in error.errors())
-        return create_error_response(InvalidParameterError("; ".join(causes)))
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-        return create_error_response(DatabaseUnavailableError("The database is unavailable."))
+    app.exception_handler(ApiError)(_handle_api_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(HTTPException)(_handle_http_error)

@@ -2,9 +2,10 @@
 
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from sqlalchemy import select
 
+from placard.caching import forbid_caching
 from placard.database import DatabaseConnection
 from placard.errors import DatabaseUnavailableError, describe_errors
 from placard.models import Area
@@ -18,7 +19,8 @@ class Health(ApiModel):
 
 
 @router.get("/health")
-async def get_health(connection: DatabaseConnection) -> Health:
+async def get_health(connection: DatabaseConnection, response: Response) -> Health:
     """Succeed when the database is reachable and migrated."""
+    forbid_caching(response)
     await connection.execute(select(Area.id).limit(1))
     return Health(status="ok")

@@ -1,7 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
+from placard.caching import forbid_caching
 from placard.database import DatabaseConnection
 from placard.errors import (
     DatabaseUnavailableError,
@@ -39,9 +40,12 @@ async def list_places(
 
 @router.get("/nearby")
 async def list_nearby_places(
-    parameters: Annotated[NearbyParameters, Query()], connection: DatabaseConnection
+    parameters: Annotated[NearbyParameters, Query()],
+    connection: DatabaseConnection,
+    response: Response,
 ) -> NearbyPlaceList:
-    """List the places within `radius` meters, nearest first."""
+    """List the places within `radius` meters, nearest first. No cache stores the response."""
+    forbid_caching(response)
     return await list_places_by_distance(connection, parameters)
 
 
