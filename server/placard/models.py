@@ -81,8 +81,7 @@ class SourceRun(Base):
     __tablename__ = "source_runs"
 
     source_id: Mapped[str] = mapped_column(primary_key=True)
-    last_started_at: Mapped[datetime.datetime]
-    """The start of the last run that finished, with or without failures."""
+    last_finished_at: Mapped[datetime.datetime]
     last_success_at: Mapped[datetime.datetime | None]
     duration_seconds: Mapped[float]
     failed_partition_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -39,7 +39,7 @@ def upgrade() -> None:
     op.create_table(
         "source_runs",
         sa.Column("source_id", TEXT, nullable=False),
-        sa.Column("last_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_finished_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("duration_seconds", sa.Double(), nullable=False),
         sa.Column("failed_partition_ids", postgresql.ARRAY(sa.Text()), nullable=False),

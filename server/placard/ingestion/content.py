@@ -46,6 +46,11 @@ def _validate_ranges(record: PlaceRecord) -> None:
             raise InvalidRecordError(f"more than {MAX_LIST_LENGTH} violations in one inspection")
 
 
+def _has_nul_character(serialized: bytes) -> bool:
+    """Find NUL, which PostgreSQL text cannot hold, in every nested field with one scan of JSON."""
+    return rb"\u0000" in serialized and rb"\u0000" in serialized.replace(rb"\\", b"")
+
+
 def build_content(record: PlaceRecord, assessment: Assessment) -> PlaceContent:
     """Return what is stored for `record`, or raise InvalidRecordError."""
     _validate_ranges(record)
@@ -56,8 +61,7 @@ def build_content(record: PlaceRecord, assessment: Assessment) -> PlaceContent:
         serialized = _encode_json((record, assessment.verdict, status)).encode()
     except UnicodeEncodeError as error:
         raise InvalidRecordError("text is not valid Unicode") from error
-    # PostgreSQL text cannot hold NUL. The serialized form covers every nested field in one scan.
-    if b"\\u0000" in serialized:
+    if _has_nul_character(serialized):
         raise InvalidRecordError("text contains a NUL character")
     digest = hashlib.sha256(serialized).digest()[:16]
     return PlaceContent(record, assessment.verdict, status, digest)
