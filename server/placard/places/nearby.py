@@ -1,35 +1,51 @@
 """The places around a position."""
 
-from sqlalchemy import func
+from sqlalchemy import Double, Integer, bindparam, false, func
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from placard.enums import Verdict
 from placard.models import Place
+from placard.places.models import PLACE_GEOGRAPHY
 from placard.places.parameters import NearbyParameters
-from placard.places.schemas import NearbyPlace, NearbyPlaceList
+from placard.places.schemas import NearbyPlaceList
 from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
+from placard.search.repository import build_match_condition
+
+ORIGIN = func.geography(
+    func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
+)
+# Great-circle meters, which the index returns in ascending order.
+DISTANCE = PLACE_GEOGRAPHY.op("<->", return_type=Double)(ORIGIN).label("distance_meters")
+
+# WITH TIES completes the last shared point, so that pages have no gaps and no repeats.
+SELECT_NEAREST = (
+    SELECT_SUMMARIES.add_columns(DISTANCE)
+    .where(
+        ~Place.is_food_shop,
+        func.ST_DWithin(PLACE_GEOGRAPHY, ORIGIN, bindparam("radius", type_=Double), false()),
+    )
+    .order_by(DISTANCE)
+    .fetch(bindparam("row_count", type_=Integer), with_ties=True)
+)
 
 
 async def list_places_by_distance(
     connection: AsyncConnection, parameters: NearbyParameters
 ) -> NearbyPlaceList:
-    origin = func.geography(func.ST_Point(parameters.lng, parameters.lat, 4326))
-    distance = func.ST_Distance(func.geography(Place.location), origin)
-    statement = (
-        SELECT_SUMMARIES.add_columns(distance.label("distance_meters"))
-        .where(
-            distance <= parameters.radius,
-            Place.verdict.in_(parameters.verdict or list(Verdict)),
-            ~Place.is_food_shop,
-        )
-        .order_by(distance, Place.id)
-        .limit(parameters.limit + 1)
-        .offset(parameters.offset)
-    )
+    statement = SELECT_NEAREST
+    if parameters.verdict:
+        statement = statement.where(Place.verdict.in_(set(parameters.verdict)))
     if parameters.q is not None:
-        statement = statement.where(Place.name.icontains(parameters.q, autoescape=True))
-    result = await connection.execute(statement)
-    places = [NearbyPlace(**get_summary_fields(row)) for row in result]
-    return NearbyPlaceList(
-        places=places[: parameters.limit], truncated=len(places) > parameters.limit
+        statement = statement.where(await build_match_condition(connection, parameters.q))
+    end = parameters.offset + parameters.limit
+    result = await connection.execute(
+        statement,
+        {
+            "lat": parameters.lat,
+            "lng": parameters.lng,
+            "radius": parameters.radius,
+            "row_count": end + 1,
+        },
     )
+    rows = sorted(result, key=lambda row: (row.distance_meters, row.id))
+    places = [get_summary_fields(row) for row in rows[parameters.offset : end]]
+    return NearbyPlaceList.model_validate({"places": places, "truncated": len(rows) > end})

@@ -1,0 +1,38 @@
+"""The spatial indexes behind the map and the nearby list."""
+
+from sqlalchemy import Index, SmallInteger, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from placard.enums import Verdict
+from placard.models import Base, Place
+
+PLACE_GEOGRAPHY = func.geography(Place.location)
+
+Index(
+    "ix_places_geography",
+    PLACE_GEOGRAPHY,
+    postgresql_using="gist",
+    postgresql_where=~Place.is_food_shop,
+)
+Index("ix_places_lat_lng", Place.lat, Place.lng, postgresql_where=~Place.is_food_shop)
+
+
+class MapPoint(Base):
+    """The places of one partition and verdict at one position. See `placard.places.map_points`."""
+
+    __tablename__ = "map_points"
+    __table_args__ = (
+        Index(
+            None, "verdict", "level", "lat", "lng", postgresql_include=["priority", "place_count"]
+        ),
+    )
+
+    partition_id: Mapped[str] = mapped_column(primary_key=True)
+    lat: Mapped[float] = mapped_column(primary_key=True)
+    lng: Mapped[float] = mapped_column(primary_key=True)
+    verdict: Mapped[Verdict] = mapped_column(primary_key=True)
+    level: Mapped[int] = mapped_column(SmallInteger)
+    """The coarsest grid in which this position represents its cell."""
+    priority: Mapped[int]
+    """A hash of the position, which orders the points of one level."""
+    place_count: Mapped[int]
