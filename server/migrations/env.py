@@ -2,6 +2,8 @@ from alembic import context
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import text
 
+import placard.events.models
+import placard.places.models  # noqa: F401
 from placard.config import Settings
 from placard.database import create_job_engine
 from placard.models import Base

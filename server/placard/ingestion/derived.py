@@ -3,7 +3,9 @@
 from sqlalchemy import Connection
 
 from placard.ingestion.changes import PlaceChanges
+from placard.places.map_points import refresh_map_points
 
 
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
+    refresh_map_points(connection, changes)
