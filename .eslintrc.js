@@ -8,7 +8,15 @@ const lucideIndexRestriction = {
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react-native-a11y/all'],
-  ignorePatterns: ['android/', 'ios/', 'server/', 'dist/', 'coverage/', 'playwright-report/', 'src/services/api/schema.ts'],
+  ignorePatterns: [
+    'android/',
+    'ios/',
+    'server/',
+    'dist/',
+    'coverage/',
+    'playwright-report/',
+    'src/services/api/schema.ts',
+  ],
   rules: {
     // Hints are optional in both platforms' guidelines; labels are required props.
     'react-native-a11y/has-accessibility-hint': 'off',
@@ -30,13 +38,15 @@ module.exports = {
             patterns: [
               {
                 group: ['**/dev/**', 'react-native-web', 'react-dom'],
-                message: 'src/ must build without dev/ and the preview packages.',
+                message:
+                  'src/ must build without dev/ and the preview packages.',
               },
             ],
           },
         ],
       },
     },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
     { files: ['dev/testing/**'], env: { jest: true } },
   ],

@@ -1,0 +1,100 @@
+import './desktop.css';
+
+import { FIXTURE_AREAS } from '../fixture-server/areas';
+import {
+  CheckboxControl,
+  NumberControl,
+  SelectControl,
+  useDeviceState,
+} from './controls';
+import { getPreviewDevice } from './previewDevice';
+
+const CAMERA_RESULTS = ['requestable', 'granted', 'blocked', 'unavailable'];
+const LOCATION_RESULTS = [...CAMERA_RESULTS, 'approximate'];
+const LOCATIONS = [
+  ...FIXTURE_AREAS,
+  { name: 'Outside coverage', center: { lat: 48.8566, lng: 2.3522 } },
+];
+
+function LocationControl() {
+  const { lat, lng } = useDeviceState();
+  const selectedIndex = LOCATIONS.findIndex(
+    ({ center }) => center.lat === lat && center.lng === lng,
+  );
+  return (
+    <label>
+      Area
+      <select
+        value={selectedIndex}
+        onChange={event =>
+          getPreviewDevice().setState({
+            ...LOCATIONS[Number(event.target.value)]?.center,
+          })
+        }
+      >
+        <option value={-1} disabled>
+          Custom
+        </option>
+        {LOCATIONS.map(({ name }, index) => (
+          <option key={name} value={index}>
+            {name}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+/** An iframe gives the app a phone-sized window, which modals and window dimensions depend on. */
+export function DesktopFrame() {
+  const { outputs } = useDeviceState();
+  return (
+    <main>
+      <iframe title="Placard" src={window.location.href} />
+      <aside>
+        <h1>Placard preview</h1>
+        <p>
+          The sample businesses and their grades are fictional. These controls
+          simulate the phone.
+        </p>
+        <h2>Location</h2>
+        <LocationControl />
+        <NumberControl label="Latitude" stateKey="lat" step={0.0002} />
+        <NumberControl label="Longitude" stateKey="lng" step={0.0002} />
+        <NumberControl
+          label="Accuracy (m)"
+          stateKey="accuracyMeters"
+          step={10}
+        />
+        <CheckboxControl label="Position fix" stateKey="hasPositionFix" />
+        <h2>Permissions</h2>
+        <SelectControl
+          label="Location"
+          stateKey="locationPermission"
+          options={LOCATION_RESULTS}
+        />
+        <SelectControl
+          label="Camera"
+          stateKey="cameraPermission"
+          options={CAMERA_RESULTS}
+        />
+        <h2>Device</h2>
+        <CheckboxControl label="Online" stateKey="isOnline" />
+        <CheckboxControl
+          label="Storage writable"
+          stateKey="isStorageWritable"
+        />
+        <NumberControl label="Text scale" stateKey="textScale" step={0.25} />
+        <h2>Shared messages and opened links</h2>
+        {outputs.length === 0 && <p>Nothing yet.</p>}
+        {outputs
+          .map(({ type, value }, index) => (
+            <output key={index}>
+              <b>{type}</b> {value}
+            </output>
+          ))
+          .reverse()}
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from './Typography';
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+  /** A control at the end of the title row. */
+  accessory?: ReactNode;
+}
+
+export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
+  return (
+    <View>
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Typography
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={2}
+          className="shrink"
+        >
+          {title}
+        </Typography>
+        {accessory}
+      </View>
+      {subtitle ? (
+        <Typography color="textMuted" className="-mt-0.5">
+          {subtitle}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+
+import { useTabBarInset } from '../hooks/useTabBarInset';
+import { shadows } from '../theme/shadows';
+import type { Action } from './ActionButton';
+import { Typography } from './Typography';
+
+export interface ToastContent {
+  message: string;
+  action?: Action;
+}
+
+export function Toast({
+  message,
+  action,
+  onDismiss,
+}: ToastContent & { onDismiss(): void }) {
+  const bottom = useTabBarInset();
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      exiting={FadeOut.duration(150)}
+      style={[styles.container, { bottom }]}
+    >
+      <View
+        role="alert"
+        className="min-h-[46px] flex-row rounded-xl bg-text"
+        style={shadows.high}
+      >
+        <Typography
+          variant="small"
+          color="background"
+          className="flex-1 px-4 py-[13px]"
+        >
+          {message}
+        </Typography>
+        {action && (
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            className="justify-center px-4 active:opacity-70"
+          >
+            <Typography variant="smallBold" color="background">
+              {action.label}
+            </Typography>
+          </Pressable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 20, right: 20 },
+});

@@ -1,0 +1,94 @@
+import * as z from 'zod/mini';
+
+import type { ApiClient } from './client';
+import type {
+  Area,
+  BoundsParameters,
+  EventCreate,
+  NearbyParameters,
+  NearbyPlaceList,
+  PlaceDetail,
+  PlaceList,
+  SearchParameters,
+} from './types';
+
+const PLACE_LIST_SHAPE = z.object({
+  places: z.array(z.unknown()),
+  truncated: z.boolean(),
+});
+const PLACE_SHAPE = z.object({
+  id: z.string(),
+  verdict: z.string(),
+  inspections: z.array(z.unknown()),
+});
+const AREA_LIST_SHAPE = z.array(z.object({ id: z.string() }));
+
+export function searchPlaces(
+  client: ApiClient,
+  params: SearchParameters,
+  signal?: AbortSignal,
+): Promise<PlaceList> {
+  return client.request({
+    url: '/places',
+    params,
+    signal,
+    bodyShape: PLACE_LIST_SHAPE,
+  });
+}
+
+export function listPlacesInBounds(
+  client: ApiClient,
+  { bbox, verdict }: BoundsParameters,
+  signal?: AbortSignal,
+): Promise<PlaceList> {
+  return client.request({
+    url: '/places',
+    params: { bbox: bbox.join(','), verdict },
+    signal,
+    bodyShape: PLACE_LIST_SHAPE,
+  });
+}
+
+export function listNearbyPlaces(
+  client: ApiClient,
+  params: NearbyParameters,
+  signal?: AbortSignal,
+): Promise<NearbyPlaceList> {
+  return client.request({
+    url: '/places/nearby',
+    params,
+    signal,
+    bodyShape: PLACE_LIST_SHAPE,
+  });
+}
+
+export function getPlace(
+  client: ApiClient,
+  placeId: string,
+  signal?: AbortSignal,
+): Promise<PlaceDetail> {
+  return client.request({
+    url: `/places/${encodeURIComponent(placeId)}`,
+    signal,
+    bodyShape: PLACE_SHAPE,
+  });
+}
+
+export function listAreas(
+  client: ApiClient,
+  signal?: AbortSignal,
+): Promise<Area[]> {
+  return client.request({ url: '/areas', signal, bodyShape: AREA_LIST_SHAPE });
+}
+
+export async function createEvent(
+  client: ApiClient,
+  event: EventCreate,
+): Promise<void> {
+  await client.request({
+    method: 'POST',
+    url: '/events',
+    data: event,
+    bodyShape: z.unknown(),
+  });
+}

@@ -1,0 +1,23 @@
+/** The type scale. Sizes and families are defined in tailwind.config.js. */
+export const TEXT_VARIANTS = {
+  display: 'font-serif-extrabold text-32',
+  title: 'font-serif-extrabold text-28',
+  subtitle: 'font-serif-bold text-22',
+  heading: 'font-serif-bold text-20',
+  name: 'font-sans-semibold text-16',
+  nameBold: 'font-sans-bold text-16',
+  body: 'font-sans text-15',
+  bodyStrong: 'font-sans-semibold text-15',
+  small: 'font-sans text-14',
+  smallStrong: 'font-sans-semibold text-14',
+  smallBold: 'font-sans-bold text-14',
+  caption: 'font-sans text-13',
+  captionMedium: 'font-sans-medium text-13',
+  captionStrong: 'font-sans-semibold text-13',
+  captionBold: 'font-sans-bold text-13',
+  footnote: 'font-sans text-12',
+  footnoteStrong: 'font-sans-semibold text-12',
+  footnoteBold: 'font-sans-bold text-12',
+} as const;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
