@@ -1,31 +1,76 @@
 """The places in a map view."""
 
 from collections.abc import Sequence
+from itertools import groupby
+from operator import attrgetter
 
-from sqlalchemy import func
+from sqlalchemy import Double, Integer, Text, any_, bindparam, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from placard.enums import Verdict
 from placard.geometry import BoundingBox
 from placard.models import Place
-from placard.places.schemas import PlaceList, PlaceSummary
+from placard.places.map_points import MAX_LEVEL, MIN_LEVEL
+from placard.places.schemas import PlaceList
 from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
 
 MAX_PLACE_COUNT = 300
+# The surplus shows that the view is truncated, and replaces shared points too large to fit.
+CANDIDATE_PLACE_COUNT = MAX_PLACE_COUNT + 30
+
+# Reads one level after another until enough places are found, so the work depends on the cap
+# and not on the size of the view. A point with more places than the cap never counts.
+CANDIDATE_POINTS = (
+    text(f"""
+        WITH RECURSIVE visible AS NOT MATERIALIZED (
+            SELECT lat, lng, level, priority,
+                   CASE WHEN place_count <= {MAX_PLACE_COUNT} THEN place_count ELSE 0 END AS weight
+            FROM map_points
+            WHERE verdict = ANY(:verdicts)
+                AND lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east
+        ), levels (level, total_weight) AS (
+            SELECT {MIN_LEVEL - 1}, 0::bigint
+            UNION ALL
+            SELECT level + 1, total_weight
+                + (SELECT coalesce(sum(weight), 0) FROM visible WHERE level = levels.level + 1)
+            FROM levels WHERE total_weight < {CANDIDATE_PLACE_COUNT} AND level < {MAX_LEVEL}
+        ), ranked AS (
+            SELECT lat, lng, row_number() OVER sampling AS rank,
+                   sum(sum(weight)) OVER sampling - sum(weight) AS preceding_weight
+            FROM visible WHERE level = ANY(ARRAY(SELECT level FROM levels))
+            GROUP BY lat, lng, priority
+            WINDOW sampling AS (ORDER BY min(level), priority, lat, lng)
+        )
+        SELECT lat, lng, rank FROM ranked WHERE preceding_weight < {CANDIDATE_PLACE_COUNT}
+    """)
+    .columns(lat=Double, lng=Double, rank=Integer)
+    .subquery("points")
+)
+
+SELECT_CANDIDATES = (
+    SELECT_SUMMARIES.join(
+        CANDIDATE_POINTS,
+        (Place.lat == CANDIDATE_POINTS.c.lat) & (Place.lng == CANDIDATE_POINTS.c.lng),
+    )
+    .where(~Place.is_food_shop, Place.verdict == any_(bindparam("verdicts", type_=ARRAY(Text))))
+    .order_by(CANDIDATE_POINTS.c.rank, Place.id)
+)
 
 
 async def list_places_in_bounds(
     connection: AsyncConnection, bbox: BoundingBox, verdicts: Sequence[Verdict]
 ) -> PlaceList:
-    statement = (
-        SELECT_SUMMARIES.where(
-            Place.location.ST_Intersects(func.ST_MakeEnvelope(*bbox, 4326)),
-            Place.verdict.in_(verdicts or list(Verdict)),
-            ~Place.is_food_shop,
-        )
-        .order_by(func.md5(func.concat(Place.lat, ",", Place.lng)), Place.id)
-        .limit(MAX_PLACE_COUNT + 1)
-    )
-    result = await connection.execute(statement)
-    places = [PlaceSummary(**get_summary_fields(row)) for row in result]
-    return PlaceList(places=places[:MAX_PLACE_COUNT], truncated=len(places) > MAX_PLACE_COUNT)
+    """Return the matching places, or an evenly spread sample where there are too many.
+
+    The places at one position are returned together or not at all, so that its pin shows the
+    right count and the worst verdict.
+    """
+    parameters = bbox._asdict() | {"verdicts": [verdict.value for verdict in verdicts or Verdict]}
+    rows = (await connection.execute(SELECT_CANDIDATES, parameters)).all()
+    places: list[dict[str, object]] = []
+    for _, group in groupby(rows, key=attrgetter("lat", "lng")):
+        point_rows = list(group)
+        if len(places) + len(point_rows) <= MAX_PLACE_COUNT:
+            places.extend(map(get_summary_fields, point_rows))
+    return PlaceList.model_validate({"places": places, "truncated": len(places) < len(rows)})
