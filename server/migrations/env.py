@@ -3,7 +3,8 @@ from geoalchemy2 import alembic_helpers
 from sqlalchemy import text
 
 import placard.events.models
-import placard.places.models  # noqa: F401
+import placard.places.models
+import placard.search.models  # noqa: F401
 from placard.config import Settings
 from placard.database import create_job_engine
 from placard.models import Base

@@ -4,8 +4,10 @@ from sqlalchemy import Connection
 
 from placard.ingestion.changes import PlaceChanges
 from placard.places.map_points import refresh_map_points
+from placard.search.indexer import refresh_search_index
 
 
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
     refresh_map_points(connection, changes)
+    refresh_search_index(connection, changes)
