@@ -1,0 +1,61 @@
+"""The assignment of places to neighborhoods, and the verdict counts that follow from it."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import Connection, delete, func, insert, select, text
+
+from placard.enums import Verdict
+from placard.ingestion.changes import PlaceChanges
+from placard.models import Neighborhood, Place
+from placard.neighborhoods.models import NeighborhoodCount
+
+# min() makes the choice repeatable for a point on a shared edge or in an overlap.
+ASSIGN_PLACES = text("""
+    WITH located AS MATERIALIZED (
+        SELECT id, (
+            SELECT min(part.neighborhood_id)
+            FROM neighborhood_parts part
+            WHERE part.area_id = places.area_id AND ST_Intersects(part.polygon, places.location)
+        ) AS neighborhood_id
+        FROM places
+        WHERE id = ANY(:place_ids)
+    )
+    UPDATE places SET neighborhood_id = located.neighborhood_id
+    FROM located
+    WHERE places.id = located.id AND places.neighborhood_id IS DISTINCT FROM located.neighborhood_id
+    RETURNING places.id
+""")
+
+
+def refresh_neighborhoods(connection: Connection, changes: PlaceChanges) -> None:
+    """Assign the added and changed places, and recount their partition."""
+    boundaries = select(Neighborhood.id).where(Neighborhood.area_id == changes.area_id)
+    if connection.scalar(select(boundaries.exists())):
+        assign_places(connection, changes.added_ids + changes.changed_ids)
+        count_verdicts(connection, [changes.partition_id])
+
+
+def assign_places(connection: Connection, place_ids: Sequence[str]) -> Sequence[str]:
+    """Return the IDs of the places whose neighborhood changed."""
+    return connection.scalars(ASSIGN_PLACES, {"place_ids": list(place_ids)}).all()
+
+
+def count_verdicts(connection: Connection, partition_ids: Sequence[str]) -> None:
+    connection.execute(
+        delete(NeighborhoodCount).where(NeighborhoodCount.partition_id.in_(partition_ids))
+    )
+    verdict_counts = (
+        func.count().filter(Place.verdict == verdict).label(verdict.value) for verdict in Verdict
+    )
+    counts = (
+        select(Place.neighborhood_id, Place.partition_id, *verdict_counts)
+        .where(
+            Place.partition_id.in_(partition_ids),
+            Place.neighborhood_id.is_not(None),
+            ~Place.is_food_shop,
+        )
+        .group_by(Place.neighborhood_id, Place.partition_id)
+    )
+    connection.execute(
+        insert(NeighborhoodCount).from_select(counts.selected_columns.keys(), counts)
+    )
