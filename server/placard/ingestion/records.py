@@ -60,3 +60,6 @@ class ParseReport:
     """Malformed rows, by cause."""
     unknown_values: Counter[tuple[str, str]] = field(default_factory=Counter)
     """Values missing from a lookup table, by field name and value."""
+
+    def add_unknown_value(self, field_name: str, value: str) -> None:
+        self.unknown_values[field_name, value] += 1

@@ -1,0 +1,124 @@
+"""Reading delimited files by column name."""
+
+import csv
+import re
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import chain
+from operator import itemgetter
+from pathlib import Path
+
+from placard.ingestion.readers.rejections import RejectedRows
+from placard.ingestion.source import FeedError
+
+# Appended to the input as a line. A file that ends inside a quoted field swallows it.
+END_MARKER = "\ue000"
+# A malformed row with more line breaks than this has swallowed other rows after a stray quote.
+MAX_MALFORMED_ROW_LINE_BREAKS = 6
+
+Row = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class CsvLayout:
+    """Columns match by name, ignoring case, spacing and punctuation, and in any order."""
+
+    columns: tuple[str, ...]
+    """The required columns, at least two, in the order that rows are yielded."""
+    key_column: str | None = None
+    """With `date_column`, identifies the place and visit of a row with a wrong field count."""
+    date_column: str | None = None
+    encoding: str = "utf-8-sig"
+    dialect: type[csv.Dialect] = csv.excel
+    realign_row: Callable[[list[str], list[str]], list[str] | None] | None = None
+    """Given the header and a row with surplus fields, return the repaired row or None."""
+
+
+def read_csv_file(path: Path, layout: CsvLayout, rejected_rows: RejectedRows) -> Iterator[Row]:
+    with path.open(encoding=layout.encoding, errors="replace", newline="") as file:
+        yield from read_csv_lines(file, path.name, layout, rejected_rows)
+
+
+def read_csv_lines(
+    lines: Iterable[str], file_name: str, layout: CsvLayout, rejected_rows: RejectedRows
+) -> Iterator[Row]:
+    """Yield the values of `layout.columns`, skipping rows that have a wrong field count."""
+    reader = csv.reader(chain(lines, [END_MARKER]), layout.dialect)
+    try:
+        header = next(row for row in reader if row)
+        indexes = _find_column_indexes(header, layout.columns, file_name)
+        select_values = itemgetter(*indexes.values())
+        field_count = len(header)
+        row_count = 0
+        short_row_number = None
+        for row in reader:
+            if len(row) == field_count and row[-1][-1:] != END_MARKER:
+                row_count += 1
+                yield select_values(row)
+            elif row and row[-1].endswith(END_MARKER):
+                if row != [END_MARKER] or short_row_number == row_count:
+                    raise FeedError(f"{file_name} is truncated: its last row is incomplete")
+            elif any(map(str.strip, row)):
+                row_count += 1
+                if len(row) < field_count:
+                    short_row_number = row_count
+                elif layout.realign_row and (repaired_row := layout.realign_row(header, row)):
+                    yield select_values(repaired_row)
+                    continue
+                if "".join(row).count("\n") > MAX_MALFORMED_ROW_LINE_BREAKS:
+                    raise FeedError(f"{file_name}: unbalanced quote before line {reader.line_num}")
+                _reject_row(row, field_count, indexes, layout, rejected_rows)
+    except csv.Error as error:
+        raise FeedError(f"{file_name}: invalid CSV at line {reader.line_num}: {error}") from error
+    if row_count == 0:
+        raise FeedError(f"{file_name} has no records")
+    rejected_rows.check_limit(row_count)
+
+
+def count_csv_rows(path: Path) -> int:
+    """Count the rows below the header of a comma-separated file."""
+    with path.open(encoding="utf-8", errors="replace", newline="") as file:
+        try:
+            return max(sum(1 for row in csv.reader(file) if row) - 1, 0)
+        except csv.Error as error:
+            raise FeedError(f"{path.name}: invalid CSV: {error}") from error
+
+
+def _normalize_column_name(name: str) -> str:
+    return re.sub(r"[\W_]+", "", name.casefold())
+
+
+def _find_column_indexes(
+    header: Sequence[str], columns: Sequence[str], file_name: str
+) -> dict[str, int]:
+    if header == [END_MARKER]:
+        raise FeedError(f"{file_name} is empty")
+    if header[0].lstrip().startswith("<"):
+        raise FeedError(f"{file_name} is an HTML page, not CSV")
+    names = [_normalize_column_name(name) for name in header]
+    counts = {column: names.count(_normalize_column_name(column)) for column in columns}
+    if missing_columns := [column for column, count in counts.items() if count == 0]:
+        raise FeedError(f"{file_name} lacks required columns: {', '.join(missing_columns)}")
+    if repeated_columns := [column for column, count in counts.items() if count > 1]:
+        raise FeedError(f"{file_name} repeats required columns: {', '.join(repeated_columns)}")
+    return {column: names.index(_normalize_column_name(column)) for column in columns}
+
+
+def _reject_row(
+    row: list[str],
+    field_count: int,
+    indexes: dict[str, int],
+    layout: CsvLayout,
+    rejected_rows: RejectedRows,
+) -> None:
+    rejected_rows.add_row("wrong field count")
+    if layout.key_column is None or layout.date_column is None:
+        return
+
+    def get_candidates(column: str) -> list[str]:
+        # The defect is before or after the column, so count from both ends of the row.
+        candidate_indexes = (indexes[column], indexes[column] + len(row) - field_count)
+        return [row[index] for index in candidate_indexes if 0 <= index < len(row)]
+
+    for key in get_candidates(layout.key_column):
+        rejected_rows.add_key(key, get_candidates(layout.date_column))

@@ -1,0 +1,83 @@
+"""Conversions of single feed values."""
+
+import re
+from contextlib import suppress
+from datetime import date
+from functools import lru_cache
+
+from placard.geometry import Coordinates
+from placard.text import collapse_whitespace
+
+US_DATE = re.compile(r"(\d{1,2})/(\d{1,2})/(\d{4})\b")
+ZIP_CODE = re.compile(r"(\d{5})(?:-?\d{4}|-)?")
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d(?!\d)")
+SCORE = re.compile(r"-?\d{1,4}(?:\.0*)?")
+
+
+def clean_text(text: str) -> str:
+    """Collapse whitespace and drop NUL characters, which PostgreSQL cannot store."""
+    return collapse_whitespace(text.replace("\0", ""))
+
+
+def parse_required_text(text: str, field_name: str) -> str:
+    if value := clean_text(text):
+        return value
+    raise ValueError(f"missing {field_name}")
+
+
+@lru_cache(maxsize=16_384)
+def parse_date(text: str) -> date:
+    """Parse the calendar date of an ISO timestamp, or the MM/DD/YYYY of a US portal's export."""
+    text = text.strip()
+    with suppress(ValueError):
+        if match := ISO_DATE.match(text):
+            return date.fromisoformat(match[0])
+        if match := US_DATE.match(text):
+            month, day, year = map(int, match.groups())
+            return date(year, month, day)
+    raise ValueError("invalid date")
+
+
+@lru_cache(maxsize=1024)
+def parse_score(text: str) -> int | None:
+    """Parse a whole number such as "96" or "96.000000". An empty `text` is None."""
+    text = text.strip()
+    if not text:
+        return None
+    if not SCORE.fullmatch(text):
+        raise ValueError("invalid score")
+    return int(float(text))
+
+
+def parse_coordinates(lat: object, lng: object) -> Coordinates | None:
+    """Return None for a missing or invalid point, and for 0, which feeds use for unknown."""
+    try:
+        # A portal's browser export writes decimal commas under some locales.
+        point = Coordinates(float(str(lat).replace(",", ".")), float(str(lng).replace(",", ".")))
+    except ValueError:
+        return None
+    is_valid = 0 < abs(point.lat) <= 90 and abs(point.lng) <= 180
+    return point if is_valid else None
+
+
+def parse_zip_code(text: str) -> str | None:
+    """Return the five digits of a ZIP or ZIP+4 code, or None for any other `text`."""
+    match = ZIP_CODE.fullmatch(text.strip())
+    return match[1] if match else None
+
+
+@lru_cache(maxsize=4096)
+def format_locality(text: str) -> str | None:
+    """Give each town one spelling, whether the feed writes SEATTLE, seattle or Seattle."""
+    locality = clean_text(text).strip(" .,;/")
+    if locality.isupper() or locality.islower():
+        locality = re.sub(r"[\w'’]+", lambda word: word[0].capitalize(), locality)
+    return locality or None
+
+
+def select_alternative_names(name: str, *candidates: str) -> tuple[str, ...]:
+    """Return the distinct, non-empty `candidates` that differ from `name`, in sorted order."""
+    names_by_folded_name = {text.casefold(): text for text in sorted(map(clean_text, candidates))}
+    return tuple(
+        text for folded, text in names_by_folded_name.items() if text and folded != name.casefold()
+    )

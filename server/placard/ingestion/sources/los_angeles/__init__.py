@@ -1,0 +1,188 @@
+"""Los Angeles County: one row per inspection, keyed by permit, joined to two further files."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Mapping
+from datetime import date
+from functools import lru_cache
+from pathlib import Path
+from typing import NamedTuple
+
+from placard.geometry import Coordinates
+from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_file
+from placard.ingestion.readers.json_document import read_features_file
+from placard.ingestion.readers.rejections import RejectedRows
+from placard.ingestion.readers.values import (
+    clean_text,
+    format_locality,
+    parse_coordinates,
+    parse_date,
+    parse_required_text,
+    parse_score,
+    parse_zip_code,
+    select_alternative_names,
+)
+from placard.ingestion.readers.violation_rows import sort_violations
+from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord, ViolationRecord
+from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
+from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source, look_up_value
+from placard.ingestion.sources.los_angeles.download import (
+    CSV_ENCODING,
+    INVENTORY_FIELDS,
+    INVENTORY_FILE_NAME,
+    VIOLATIONS_FILE_NAME,
+    download_files,
+    fetch_version,
+)
+from placard.ingestion.sources.los_angeles.violations import read_violations
+
+VISIT_COLUMNS = (
+    "RECORD ID",
+    "ACTIVITY DATE",
+    "SERIAL NUMBER",
+    "SERVICE DESCRIPTION",
+    "SCORE",
+    "GRADE",
+)
+PLACE_COLUMNS = (
+    "PROGRAM STATUS",
+    "PROGRAM NAME",
+    "PE DESCRIPTION",
+    "FACILITY ID",
+    "FACILITY NAME",
+    "FACILITY ADDRESS",
+    "FACILITY CITY",
+    "FACILITY ZIP",
+)
+LAYOUT = CsvLayout(
+    VISIT_COLUMNS + PLACE_COLUMNS,
+    key_column="RECORD ID",
+    date_column="ACTIVITY DATE",
+    encoding=CSV_ENCODING,
+)
+IS_ACTIVE_BY_STATUS = {"ACTIVE": True, "INACTIVE": False, "": False}
+# By the part of PE DESCRIPTION that precedes the size and risk class.
+BUSINESS_TYPES = {
+    "RESTAURANT": BusinessType.RESTAURANT,
+    "CATERER": BusinessType.OTHER,
+    "FOOD MKT RETAIL": BusinessType.FOOD_SHOP,
+    "MM FOOD MKT RETAIL": BusinessType.FOOD_SHOP,
+    "FOOD PROCESSING WHOLESALE": BusinessType.NON_PUBLIC,
+    "FOOD WAREHOUSE": BusinessType.NON_PUBLIC,
+    "INTERIM HOUSING FF": BusinessType.NON_PUBLIC,
+    "PRIVATE SCHOOL CAFETERIA": BusinessType.NON_PUBLIC,
+    "REMOTE STORAGE FACILITY": BusinessType.NON_PUBLIC,
+}
+PERFECT_SCORE = 100
+
+
+class Visit(NamedTuple):
+    date: date
+    serial_number: str
+    inspection: InspectionRecord
+    place_values: Row
+
+
+def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
+    points = _read_facility_points(directory / INVENTORY_FILE_NAME)
+    violations = read_violations(directory / VIOLATIONS_FILE_NAME, report)
+    rejected_rows = RejectedRows(INSPECTIONS_FILE_NAME, report)
+    visits_by_permit: defaultdict[str, list[Visit]] = defaultdict(list)
+    for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
+        try:
+            permit_id = parse_required_text(row[0], "RECORD ID")
+            visit = _parse_visit(row, violations)
+        except ValueError as error:
+            rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
+            continue
+        visits_by_permit[permit_id].append(visit)
+    del violations
+    for permit_id, visits in visits_by_permit.items():
+        visits.sort(key=_get_visit_order, reverse=True)
+        place = _create_place(permit_id, visits, points, report)
+        if place and place.name:
+            yield rejected_rows.withhold_uncertain_grade(place)
+        elif place:
+            rejected_rows.add_row("missing name")
+
+
+def _read_facility_points(path: Path) -> dict[str, Coordinates]:
+    points: dict[str, Coordinates] = {}
+    for feature in read_features_file(path, INVENTORY_FIELDS):
+        facility_id, lat, lng = map(feature["attributes"].get, INVENTORY_FIELDS)
+        if point := parse_coordinates(lat, lng):
+            facility_id = str(facility_id).strip()
+            points[facility_id] = min(point, points.get(facility_id, point))
+    return points
+
+
+def _parse_visit(row: Row, violations: Mapping[str, list[ViolationRecord]]) -> Visit:
+    _, date_text, serial_number, service, score_text, grade = row[: len(VISIT_COLUMNS)]
+    serial_number = serial_number.strip()
+    inspection_date, score = parse_date(date_text), parse_score(score_text)
+    cited_violations = sort_violations(set(violations.get(serial_number, ())))
+    inspection = InspectionRecord(
+        inspection_date,
+        _format_service(service),
+        # A score below 70 has no letter. The score is then the published result.
+        grade.strip().upper() or None,
+        score,
+        None,
+        cited_violations if cited_violations or score == PERFECT_SCORE else None,
+    )
+    return Visit(inspection_date, serial_number, inspection, row[len(VISIT_COLUMNS) :])
+
+
+@lru_cache(maxsize=64)
+def _format_service(text: str) -> str | None:
+    return clean_text(text).capitalize() or None
+
+
+def _get_visit_order(visit: Visit) -> tuple[date, str, int]:
+    return visit.date, visit.serial_number, -(visit.inspection.score or 0)
+
+
+def _create_place(
+    permit_id: str, visits: list[Visit], points: Mapping[str, Coordinates], report: ParseReport
+) -> PlaceRecord | None:
+    status, program_name, element, facility_id, facility_name, address, city, zip_code = visits[
+        0
+    ].place_values
+    if not look_up_value(
+        IS_ACTIVE_BY_STATUS, status.strip().upper(), False, "PROGRAM STATUS", report
+    ):
+        return None
+    element_name = clean_text(element.partition("(")[0]).upper()
+    business_type = look_up_value(
+        BUSINESS_TYPES, element_name, BusinessType.OTHER, "PE DESCRIPTION", report
+    )
+    if business_type is BusinessType.NON_PUBLIC:
+        return None
+    name = clean_text(program_name) or clean_text(facility_name)
+    current = visits[0].inspection
+    return PlaceRecord(
+        source_record_id=permit_id,
+        name=name,
+        category=refine_eatery_type(business_type, name).get_category(),
+        street_address=clean_text(address),
+        locality=format_locality(city),
+        postcode=parse_zip_code(zip_code),
+        coordinates=points.get(facility_id.strip()),
+        alternative_names=select_alternative_names(name, facility_name),
+        is_food_shop=business_type is BusinessType.FOOD_SHOP,
+        source_grade=current.grade,
+        source_score=current.score,
+        inspection_date=current.date,
+        inspections=tuple({visit.serial_number: visit.inspection for visit in visits}.values()),
+    )
+
+
+SOURCE = create_us_source(
+    "los-angeles",
+    # Publication is quarterly, on no fixed day. A check that finds no change reads only metadata.
+    cron_expression="0 5 * * *",
+    time_zone="America/Los_Angeles",
+    file_names=(INSPECTIONS_FILE_NAME, VIOLATIONS_FILE_NAME, INVENTORY_FILE_NAME),
+    fetch_version=fetch_version,
+    download=download_files,
+    parse=parse_places,
+)
