@@ -1,4 +1,6 @@
 module.exports = {
   // nativewind/babel includes the react-native-worklets plugin.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod uses `export * as`, which the React Native preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
 };
