@@ -3,6 +3,8 @@ from geoalchemy2 import alembic_helpers
 from sqlalchemy import text
 
 import placard.events.models
+import placard.geocode.models
+import placard.neighborhoods.models
 import placard.places.models
 import placard.search.models  # noqa: F401
 from placard.config import Settings

@@ -15,11 +15,20 @@ from placard.config import Settings, get_settings
 from placard.database import create_api_engine
 from placard.errors import register_error_handlers
 from placard.events.router import router as events_router
+from placard.geocode.router import router as geocode_router
 from placard.health import router as health_router
 from placard.log_redaction import redact_logs
+from placard.neighborhoods.router import router as neighborhoods_router
 from placard.places.router import router as places_router
 
-ROUTERS = (places_router, areas_router, events_router, health_router)
+ROUTERS = (
+    places_router,
+    areas_router,
+    neighborhoods_router,
+    geocode_router,
+    events_router,
+    health_router,
+)
 # Higher levels cost more time than they save on the network.
 COMPRESSION_LEVEL = 3
 

@@ -94,6 +94,8 @@ class Neighborhood(Base):
     area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"), index=True)
     name: Mapped[str]
     """Readable and unique within the area; a UK ward includes its borough."""
+    min_place_count: Mapped[int] = mapped_column(SmallInteger, server_default="0")
+    """With fewer places, the neighborhood is neither listed nor geocoded."""
     boundary: Mapped[WKBElement] = mapped_column(Geometry("MULTIPOLYGON", srid=4326))
     west: Mapped[float]
     south: Mapped[float]
