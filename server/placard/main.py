@@ -20,6 +20,8 @@ from placard.health import router as health_router
 from placard.log_redaction import redact_logs
 from placard.neighborhoods.router import router as neighborhoods_router
 from placard.places.router import router as places_router
+from placard.sharing.router import router as sharing_router
+from placard.sharing.settings import LinkSettings
 
 ROUTERS = (
     places_router,
@@ -28,6 +30,7 @@ ROUTERS = (
     geocode_router,
     events_router,
     health_router,
+    sharing_router,
 )
 # Higher levels cost more time than they save on the network.
 COMPRESSION_LEVEL = 3
@@ -55,6 +58,7 @@ def create_app(settings: Settings) -> FastAPI:
         # OpenTelemetry spans and logs would hold query strings and client addresses.
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
+    app.state.link_settings = LinkSettings()
     app.add_middleware(CacheHeadersMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=COMPRESSION_LEVEL)
     for router in ROUTERS:

@@ -10,8 +10,8 @@ MIN_QUERY_LENGTH = 2
 MAX_QUERY_LENGTH = 200
 
 
-def _remove_nul_characters(text: str) -> str:
-    # PostgreSQL text cannot hold U+0000.
+def replace_nul_characters(text: str) -> str:
+    """Replace U+0000, which PostgreSQL text cannot hold, with a space."""
     return text.replace("\0", " ")
 
 
@@ -26,6 +26,6 @@ QueryText = Annotated[
     StringConstraints(
         strip_whitespace=True, min_length=MIN_QUERY_LENGTH, max_length=MAX_QUERY_LENGTH
     ),
-    AfterValidator(_remove_nul_characters),
+    AfterValidator(replace_nul_characters),
 ]
 AreaId = Annotated[str, AfterValidator(_check_area_id), Field(examples=["us-nyc"])]

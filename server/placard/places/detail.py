@@ -15,6 +15,7 @@ from placard.errors import PlaceNotFoundError
 from placard.grading.fhrs import assess_component
 from placard.grading.rules import GradingRules
 from placard.models import Base, Place
+from placard.parameters import replace_nul_characters
 from placard.places.notes import create_notes, create_source_note
 from placard.places.schemas import Badge, ComponentScore, Inspection, PlaceDetail, Violation
 from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
@@ -83,13 +84,9 @@ def _create_component_scores(rows: list[dict[str, Any]] | None) -> list[Componen
 
 
 async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceDetail:
-    # PostgreSQL text cannot hold U+0000, so no stored ID has one.
-    is_storable = "\0" not in place_id
-    result = (
-        await connection.execute(SELECT_DETAIL, {"place_id": place_id}) if is_storable else None
-    )
-    row = result and result.first()
-    if not row:
+    parameters = {"place_id": replace_nul_characters(place_id)}
+    row = (await connection.execute(SELECT_DETAIL, parameters)).first()
+    if row is None:
         raise PlaceNotFoundError("No place has this id.")
 
     publisher = AREAS_BY_ID[row.area_id].publisher
@@ -99,12 +96,11 @@ async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceD
         _create_inspection(inspection, violations_by_position[inspection["position"]], grading)
         for inspection in row.inspections_json or []
     ]
+    assessment = grading.assess_grade(row.source_grade, row.source_score)
     url_template = publisher.record_url_template
     fields = get_summary_fields(row) | {
         "score_label": _format_score(grading, row.source_score),
-        "scale_step_index": grading.assess_grade(
-            row.source_grade, row.source_score
-        ).scale_step_index,
+        "scale_step_index": assessment.scale_step_index,
         "component_scores": _create_component_scores(row.component_scores),
         "inspections": inspections,
         "official_url": url_template.format(record_id=quote(row.source_record_id, safe="")),

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Path, Query, Response
 
 from placard.caching import forbid_caching
 from placard.database import DatabaseConnection
@@ -50,6 +50,8 @@ async def list_nearby_places(
 
 
 @router.get("/{id}", responses=describe_errors(PlaceNotFoundError))
-async def get_place(id: str, connection: DatabaseConnection) -> PlaceDetail:
+async def get_place(
+    place_id: Annotated[str, Path(alias="id", examples=["nyc-1"])], connection: DatabaseConnection
+) -> PlaceDetail:
     """Return a place with its grade and its inspection history."""
-    return await get_place_detail(connection, id)
+    return await get_place_detail(connection, place_id)
