@@ -1,0 +1,36 @@
+"""One-line causes for the failures that a job can meet."""
+
+import logging
+
+import httpx
+import psycopg
+from pydantic import ValidationError
+from sqlalchemy.exc import ArgumentError, DBAPIError
+
+from placard.ingestion.locking import SourceLockedError
+from placard.ingestion.source import FeedError
+
+logger = logging.getLogger(__name__)
+
+
+def describe_failure(error: BaseException) -> str:
+    """Return the cause of `error`. Only an error that suggests a bug has its traceback logged."""
+    match error:
+        case DBAPIError(orig=BaseException() as driver_error):
+            return describe_failure(driver_error)
+        case psycopg.errors.UndefinedTable() | psycopg.errors.UndefinedColumn():
+            return f"{error.diag.message_primary}; run `alembic upgrade head`"
+        case psycopg.OperationalError():
+            first_line = str(error).partition("\n")[0]
+            return f"the database at DATABASE_URL failed: {first_line}"
+        case ArgumentError():
+            return f"DATABASE_URL is invalid: {error}"
+        case ValidationError() if error.title.endswith("Settings"):
+            problem = error.errors()[0]
+            return f"{str(problem['loc'][0]).upper()} is invalid: {problem['msg']}"
+        case FeedError() | SourceLockedError() | OSError():
+            return str(error)
+        case httpx.HTTPError():
+            return f"{type(error).__name__}: {error}"
+    logger.error("Unexpected error", exc_info=error)
+    return f"unexpected {type(error).__name__}: {error}"

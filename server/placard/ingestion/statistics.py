@@ -1,0 +1,18 @@
+"""Planner statistics, which autovacuum would refresh only a minute or more after a load."""
+
+from sqlalchemy import Connection, text
+
+from placard.models import Base
+
+# Autovacuum's default thresholds.
+MIN_CHANGE_COUNT = 50
+MIN_CHANGED_SHARE = 0.1
+
+
+def analyze_tables(connection: Connection, change_count: int) -> None:
+    """Refresh the statistics if `change_count` places are a large share of the stored ones."""
+    analyzed_count = connection.execute(
+        text("SELECT reltuples FROM pg_class WHERE oid = 'places'::regclass")
+    ).scalar_one()
+    if change_count > MIN_CHANGE_COUNT + MIN_CHANGED_SHARE * analyzed_count:
+        connection.execute(text(f"ANALYZE (SKIP_LOCKED) {', '.join(Base.metadata.tables)}"))
