@@ -1,14 +1,12 @@
 """Fixtures for a migrated PostgreSQL database, created beside the one at DATABASE_URL."""
 
 import os
-from pathlib import Path
 
 import pytest
 from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, text
 
+from dev.database import DatabaseServer, create_alembic_config, select_database
 from placard.config import Settings
 from placard.database import create_job_engine
 from placard.main import create_app
@@ -17,20 +15,16 @@ from placard.models import Base
 
 @pytest.fixture(scope="session")
 def settings():
-    url = Settings().get_sqlalchemy_url()
-    database_name = f"placard_test_{os.getpid()}"
-    maintenance_engine = create_engine(url.set(database="postgres"), isolation_level="AUTOCOMMIT")
-    with maintenance_engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {database_name}"))
-        test_url = url.set(database=database_name).render_as_string(hide_password=False)
-        yield Settings(database_url=test_url)
-        connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
-    maintenance_engine.dispose()
+    test_settings = select_database(Settings(), f"placard_test_{os.getpid()}")
+    server = DatabaseServer(test_settings)
+    server.create_database()
+    yield test_settings
+    server.drop_database()
 
 
 @pytest.fixture(scope="session")
 def alembic_config(settings):
-    return Config(Path(__file__).parents[1] / "alembic.ini", attributes={"settings": settings})
+    return create_alembic_config(settings)
 
 
 @pytest.fixture(scope="session")

@@ -1,0 +1,53 @@
+"""Creates development and test databases on the server at DATABASE_URL."""
+
+from pathlib import Path
+
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import NullPool, create_engine, text
+
+from placard.config import Settings
+
+ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
+
+
+class DatabaseServer:
+    """Administers the database that `settings` names, through the `postgres` database."""
+
+    def __init__(self, settings: Settings) -> None:
+        url = settings.get_sqlalchemy_url()
+        self._database_name = str(url.database)
+        self._engine = create_engine(
+            url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+        )
+
+    def has_postgis(self) -> bool:
+        with self._engine.connect() as connection:
+            query = text("SELECT true FROM pg_available_extensions WHERE name = 'postgis'")
+            return bool(connection.scalar(query))
+
+    def has_database(self) -> bool:
+        with self._engine.connect() as connection:
+            query = text("SELECT true FROM pg_database WHERE datname = :name")
+            return bool(connection.scalar(query, {"name": self._database_name}))
+
+    def create_database(self) -> None:
+        self._execute_on_database(sql.SQL("CREATE DATABASE {}"))
+
+    def drop_database(self) -> None:
+        self._execute_on_database(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+
+    def _execute_on_database(self, template: sql.SQL) -> None:
+        with self._engine.connect() as connection:
+            statement = template.format(sql.Identifier(self._database_name))
+            connection.exec_driver_sql(statement.as_string())
+
+
+def select_database(settings: Settings, database_name: str) -> Settings:
+    """Return settings for another database on the same server."""
+    url = settings.get_sqlalchemy_url().set(database=database_name)
+    return Settings(database_url=url.render_as_string(hide_password=False))
+
+
+def create_alembic_config(settings: Settings) -> Config:
+    return Config(ALEMBIC_INI_PATH, attributes={"settings": settings})
