@@ -29,6 +29,8 @@ HOUSE_NUMBER = re.compile(
     r"(?<![^\s,])(\d{1,6})[a-z]?(?: ?[-/] ?(\d{1,6})[a-z]?)?(?: 1/2)?[ ,]+(?=[^\s,])",
     re.IGNORECASE | re.ASCII,
 )
+# In "12, High Street" the comma does not end a line.
+LINE_SEPARATOR = re.compile(r"(?<!^\d)(?<!^\d\d)(?<!^\d\d\d),")
 UK_POSTCODE = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?) ?(\d)([A-Z]{2})")
 US_POSTCODE = re.compile(r"(\d{5})(?:[- ]?\d{4})?")
 
@@ -59,7 +61,7 @@ def remove_units(text: str) -> str:
 
 def parse_street_address(street_address: str) -> tuple[Street, HouseNumber | None] | None:
     """Return the street among the comma-separated lines of `street_address`, if it has one."""
-    lines = remove_units(street_address).split(",")
+    lines = LINE_SEPARATOR.split(remove_units(street_address))
     untyped_match = None
     for line in lines:
         number = HOUSE_NUMBER.search(line)

@@ -7,6 +7,7 @@ from functools import cached_property
 from placard.geocode.addresses import (
     DIRECTIONS,
     HOUSE_NUMBER,
+    TERMINAL_STREET_TYPES,
     US_POSTCODE,
     HouseNumber,
     remove_units,
@@ -15,6 +16,7 @@ from placard.text import (
     ADDRESS_ABBREVIATIONS,
     abbreviate_address_word,
     collapse_whitespace,
+    normalize_address,
     normalize_text,
 )
 
@@ -75,7 +77,7 @@ class Reading:
 
 
 def parse_query(query: str) -> list[Reading]:
-    """Return every reading of `query`: "5 avenue" is a street, or number 5 of some avenue."""
+    """Return every reading of `query`: "8 mile rd" is a street, or number 8 of Mile Road."""
     text = remove_units(collapse_whitespace(query))
     readings = []
     if match := TRAILING_UK_POSTCODE.search(text):
@@ -88,5 +90,9 @@ def parse_query(query: str) -> list[Reading]:
     readings.append(Reading(tuple(normalize_text(text).split())))
     if number := HOUSE_NUMBER.search(text):
         street_words = normalize_text(text[number.end() :]).split()
-        readings.append(Reading(tuple(street_words), HouseNumber(number[1], number[2])))
+        address = Reading(tuple(street_words), HouseNumber(number[1], number[2]))
+        # In "w 57" and "57 st" the number is the name of the street.
+        follows_direction = normalize_address(text[: number.start()]) in DIRECTIONS
+        if not follows_direction and " ".join(address.words) not in TERMINAL_STREET_TYPES:
+            readings.append(address)
     return [reading for reading in readings if reading.typed_words]

@@ -1,0 +1,72 @@
+"""The `placard ingest-boundaries` command."""
+
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from placard.areas.catalog import AREAS_BY_ID
+from placard.config import Settings
+from placard.database import create_job_engine
+from placard.ingestion.boundaries.layers import BoundarySettings, Layer, define_layers
+from placard.ingestion.boundaries.pipeline import find_layer_file, ingest_area_boundaries
+from placard.ingestion.clients.http import create_http_client
+from placard.ingestion.failures import describe_failure
+
+
+def ingest_boundaries(
+    input_directory: Annotated[
+        Path | None,
+        typer.Option(
+            exists=True,
+            file_okay=False,
+            help="Load downloaded GeoJSON files. An area with no file is left as stored.",
+        ),
+    ] = None,
+    allow_shrink: Annotated[
+        bool,
+        typer.Option(
+            "--allow-shrink",
+            help="Accept an area that has lost more than 20% of its neighborhoods.",
+        ),
+    ] = False,
+) -> None:
+    """Download and load neighborhood boundaries, and assign places to them."""
+    layers_by_area = _select_layers(input_directory)
+    engine = create_job_engine(Settings())
+    has_failure = False
+    with create_http_client() as client:
+        for area_id, layers in layers_by_area.items():
+            area, origin = AREAS_BY_ID[area_id], input_directory or client
+            try:
+                load = ingest_area_boundaries(
+                    engine, area, layers, origin, allow_shrink=allow_shrink
+                )
+            except Exception as error:
+                has_failure = True
+                typer.secho(f"Error: {area_id}: {describe_failure(error)}", fg="red", err=True)
+            else:
+                typer.echo(
+                    f"{area_id}: {load.neighborhood_count:,} neighborhoods, "
+                    f"{load.reassigned_place_count:,} places reassigned"
+                )
+    engine.dispose()
+    if has_failure:
+        raise typer.Exit(1)
+
+
+def _select_layers(input_directory: Path | None) -> dict[str, list[Layer]]:
+    layers_by_area = define_layers(BoundarySettings())
+    if input_directory is None:
+        return layers_by_area
+    selected = {
+        area_id: layers
+        for area_id, layers in layers_by_area.items()
+        if any(find_layer_file(input_directory, layer) for layer in layers)
+    }
+    if not selected:
+        raise typer.BadParameter(
+            f"{input_directory} has no boundary file, such as chicago-community-areas.geojson",
+            param_hint="--input-directory",
+        )
+    return selected

@@ -1,0 +1,35 @@
+import pytest
+
+from placard.geocode.addresses import parse_street_address
+
+
+@pytest.mark.parametrize(
+    ("street_address", "expected_street", "expected_number"),
+    [
+        ("325 Bowery", "Bowery", "325"),
+        ("6922 5 Avenue", "5 Avenue", "6922"),
+        ("4521 Avenue N", "Avenue N", "4521"),
+        ("32 St Marks Place", "St Marks Place", "32"),
+        ("40-24 College Point Boulevard", "College Point Boulevard", "40-24"),
+        ("4743 Ballard Ave NW, #1B", "Ballard Ave NW", "4743"),
+        ("19441 Business Center Dr Ste #114", "Business Center Dr", "19441"),
+        ("980 W 190th St A3", "W 190th St", "980"),
+        ("6406 N Interstate 35 Ste 2343", "N Interstate 35", "6406"),
+        ("512 1/2 Alder St", "Alder St", "512"),
+        ("350C Tottenham Court Road, Fitzrovia", "Tottenham Court Road", "350"),
+        ("Ground Floor 50 Frith Street", "Frith Street", "50"),
+        ("Unit 14, 14-17 Barton Arcade", "Barton Arcade", "14-17"),
+        ("Unit 7 Alder Park, Monsall Road", "Monsall Road", "None"),
+        ("134 Golders Green Road London", "Golders Green Road", "134"),
+        ("12, High Street", "High Street", "12"),
+    ],
+)
+def test_street_and_number_are_found(street_address, expected_street, expected_number):
+    street, number = parse_street_address(street_address)
+
+    assert (street.name, str(number)) == (expected_street, expected_number)
+
+
+@pytest.mark.parametrize("street_address", ["", "Terminal 4", "12 - 14", "Juniper Shopping Mall"])
+def test_text_without_a_street_is_skipped(street_address):
+    assert parse_street_address(street_address) is None
