@@ -16,6 +16,7 @@ from sqlalchemy import Engine
 
 from placard.config import Settings
 from placard.database import create_job_engine
+from placard.ingestion.boundaries.command import ingest_boundaries
 from placard.ingestion.failures import describe_failure
 from placard.ingestion.metrics import serve_metrics
 from placard.ingestion.pipeline import IngestOptions, ingest_source
@@ -66,6 +67,9 @@ def ingest(
     engine.dispose()
     if not all(outcomes):
         raise typer.Exit(1)
+
+
+app.command()(ingest_boundaries)
 
 
 @app.command()
