@@ -1,0 +1,29 @@
+"""The SQL that decides what matches. `placard.search.query` builds its parameters."""
+
+LAST_CODE_POINT = "\U0010ffff"
+
+
+def format_prefix_test(column: str, prefix: str) -> str:
+    """Return a prefix test that a B-tree serves in a generic plan, which LIKE does not allow."""
+    return f"{column} >= {prefix} AND {column} < {prefix} || '{LAST_CODE_POINT}'"
+
+
+# Conditions on `search_names`.
+IS_NAME_PREFIX = f"""(
+    {format_prefix_test("key", ":key")}
+    OR {format_prefix_test("key", "'the' || :key")} AND name ^@ 'the '
+)"""
+IS_EQUIVALENT_NAME = "key = ANY(:equivalent_keys)"
+IS_MISSPELLED_NAME = f"""(
+    key = ANY(:transposed_keys)
+    OR (
+        {format_prefix_test("key", ":first_half")}
+        AND key_length BETWEEN :length - 1 AND :length + 1
+        OR {format_prefix_test("reversed_key", ":reversed_half")}
+        AND key_length IN (:length - 1, :length, :length + 1)
+    ) AND levenshtein_less_equal(key, :key, 1) = 1
+)"""
+
+# Conditions on `search_entries`. The lookup in `terms` finds a superset, which the rest reduces.
+HAS_ALL_WORDS = "terms @@ :terms AND words @@ :all_words AND name_words @@ :any_word"
+HAS_ALL_WORDS_IN_NAME = "name_words @@ :all_words"
