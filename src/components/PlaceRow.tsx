@@ -16,7 +16,7 @@ import { GradeBadge } from './GradeBadge';
 import { Typography } from './Typography';
 import { VerdictChip } from './VerdictChip';
 
-const OLD_INSPECTION_LABEL = 'Old inspection';
+export const OLD_INSPECTION_LABEL = 'Old inspection';
 
 export type PlaceRowData = PlaceGrade &
   Pick<PlaceSummary, 'id' | 'name' | 'country' | 'inspectionDate'>;

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { Typography } from '../../components/Typography';
+import type { Area } from '../../services/api/types';
+import { useThemeColors } from '../../theme/colors';
+import { VERDICT_STYLES } from '../../theme/verdictStyles';
+
+const INACTIVE_STEP_OPACITY = 0.25;
+
+interface GradeScaleProps {
+  scale: Area['scale'];
+  /** Null for a grade that is not on the scale. */
+  stepIndex: number | null;
+}
+
+export function GradeScale({ scale, stepIndex }: GradeScaleProps) {
+  const colors = useThemeColors();
+  const stepLabels = scale.map((step, index) =>
+    index === stepIndex ? `${step.label} (this place)` : step.label,
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Scale: ${stepLabels.join(', ')}`}
+      className="flex-row gap-1"
+    >
+      {scale.map((step, index) => {
+        const isCurrent = index === stepIndex;
+        return (
+          <View key={step.label} className="flex-1 gap-1">
+            <View
+              className="h-2 rounded-full"
+              style={{
+                backgroundColor: colors[VERDICT_STYLES[step.verdict].fill],
+                opacity: isCurrent ? 1 : INACTIVE_STEP_OPACITY,
+              }}
+            />
+            <Typography
+              variant={isCurrent ? 'footnoteBold' : 'footnote'}
+              color={isCurrent ? 'text' : 'textMuted'}
+              className="text-center"
+            >
+              {step.label}
+            </Typography>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

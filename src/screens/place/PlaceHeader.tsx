@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { Typography } from '../../components/Typography';
+import type { PlaceSummary } from '../../services/api/types';
+import { CATEGORY_LABELS } from '../../utils/labels';
+import { joinParts } from '../../utils/text';
+
+/** Longer names use a smaller title, which keeps the grade on the first screen. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+export function PlaceHeader({ place }: { place: PlaceSummary }) {
+  return (
+    <View className="gap-1">
+      <Typography
+        role="heading"
+        variant={
+          place.name.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'
+        }
+        maxFontSizeMultiplier={1.5}
+        selectable
+      >
+        {place.name}
+      </Typography>
+      <Typography variant="small" color="textMuted" selectable>
+        {joinParts([
+          CATEGORY_LABELS[place.category],
+          place.address || `${place.areaName} · Address not published`,
+        ])}
+      </Typography>
+    </View>
+  );
+}
