@@ -11,6 +11,8 @@ from placard.errors import DatabaseUnavailableError, describe_errors
 from placard.models import Area
 from placard.schemas import ApiModel
 
+SELECT_ANY_AREA = select(Area.id).limit(1)
+
 router = APIRouter(tags=["health"], responses=describe_errors(DatabaseUnavailableError))
 
 
@@ -22,5 +24,5 @@ class Health(ApiModel):
 async def get_health(connection: DatabaseConnection, response: Response) -> Health:
     """Succeed when the database is reachable and migrated."""
     forbid_caching(response)
-    await connection.execute(select(Area.id).limit(1))
+    await connection.execute(SELECT_ANY_AREA)
     return Health(status="ok")

@@ -1,5 +1,6 @@
 """The API application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -68,3 +69,5 @@ def create_app(settings: Settings) -> FastAPI:
 
 
 app = create_app(get_settings())
+# Otherwise each full garbage collection pauses a request to scan every imported object.
+gc.freeze()

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from itertools import groupby
-from operator import attrgetter
+from operator import itemgetter
 
 from sqlalchemy import Double, Integer, Text, any_, bindparam, text
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -69,8 +69,8 @@ async def list_places_in_bounds(
     parameters = bbox._asdict() | {"verdicts": [verdict.value for verdict in verdicts or Verdict]}
     rows = (await connection.execute(SELECT_CANDIDATES, parameters)).all()
     places: list[dict[str, object]] = []
-    for _, group in groupby(rows, key=attrgetter("lat", "lng")):
-        point_rows = list(group)
-        if len(places) + len(point_rows) <= MAX_PLACE_COUNT:
-            places.extend(map(get_summary_fields, point_rows))
+    for _, group in groupby(map(get_summary_fields, rows), key=itemgetter("lat", "lng")):
+        point_places = list(group)
+        if len(places) + len(point_places) <= MAX_PLACE_COUNT:
+            places += point_places
     return PlaceList.model_validate({"places": places, "truncated": len(places) < len(rows)})

@@ -98,7 +98,9 @@ async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceD
     ]
     assessment = grading.assess_grade(row.source_grade, row.source_score)
     url_template = publisher.record_url_template
-    fields = get_summary_fields(row) | {
+    fields = {
+        **row._asdict(),
+        **get_summary_fields(row),
         "score_label": _format_score(grading, row.source_score),
         "scale_step_index": assessment.scale_step_index,
         "component_scores": _create_component_scores(row.component_scores),

@@ -1,5 +1,7 @@
 """The places around a position."""
 
+from operator import itemgetter
+
 from sqlalchemy import Double, Integer, bindparam, false, func
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -46,6 +48,8 @@ async def list_places_by_distance(
             "row_count": end + 1,
         },
     )
-    rows = sorted(result, key=lambda row: (row.distance_meters, row.id))
-    places = [get_summary_fields(row) for row in rows[parameters.offset : end]]
-    return NearbyPlaceList.model_validate({"places": places, "truncated": len(rows) > end})
+    places = [get_summary_fields(row) | {"distance_meters": row.distance_meters} for row in result]
+    places.sort(key=itemgetter("distance_meters", "id"))
+    return NearbyPlaceList.model_validate(
+        {"places": places[parameters.offset : end], "truncated": len(places) > end}
+    )

@@ -1,11 +1,13 @@
 """The columns and the conversion shared by every query that returns places."""
 
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import Row, select
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.models import Neighborhood, Place
+from placard.places.schemas import Badge
 
 SELECT_SUMMARIES = select(
     Place.id,
@@ -24,17 +26,26 @@ SELECT_SUMMARIES = select(
     Place.inspection_date,
     Neighborhood.name.label("neighborhood_name"),
 ).outerjoin_from(Place, Neighborhood, Place.neighborhood_id == Neighborhood.id)
+SUMMARY_COLUMN_NAMES = tuple(SELECT_SUMMARIES.selected_columns.keys())
+
+
+@lru_cache(maxsize=1024)
+def _describe_grade(area_id: str, grade: str | None, score: int | None) -> dict[str, Any]:
+    area = AREAS_BY_ID[area_id]
+    assessment = area.publisher.grading.assess_grade(grade, score)
+    return {
+        "area_name": area.name,
+        "country": area.country,
+        "grade_label": assessment.label,
+        "badge": Badge(text=assessment.badge_text, caption=assessment.badge_caption),
+    }
 
 
 def get_summary_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
-    """Return the fields of `PlaceSummary` for a row of `SELECT_SUMMARIES`."""
-    fields = row._asdict()
-    area = AREAS_BY_ID[row.area_id]
-    assessment = area.publisher.grading.assess_grade(row.source_grade, row.source_score)
-    return fields | {
-        "area_name": area.name,
-        "country": area.country,
-        "address": ", ".join(filter(None, (row.street_address, row.locality, row.postcode))),
-        "grade_label": assessment.label,
-        "badge": {"text": assessment.badge_text, "caption": assessment.badge_caption},
-    }
+    """Return the fields of `PlaceSummary` for a row that starts with `SELECT_SUMMARIES`."""
+    # Several times faster than Row's attributes, which matters for the 300 rows of a map view.
+    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=False))
+    address_parts = fields["street_address"], fields.pop("locality"), fields.pop("postcode")
+    fields["address"] = ", ".join(filter(None, address_parts))
+    fields |= _describe_grade(fields["area_id"], fields["source_grade"], fields["source_score"])
+    return fields
