@@ -19,8 +19,8 @@ OPTIONAL_MARKS = re.compile(
 CJK_CHARACTER = re.compile(
     "[\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3\U00020000-\U0003ffff][\u3099\u309a]*"
 )
-ASCII_SEPARATORS = string.punctuation + "".join(map(chr, [*range(32), 127]))
-ASCII_FOLDING = str.maketrans(ASCII_SEPARATORS, " " * len(ASCII_SEPARATORS), "'`")
+ASCII_SEPARATORS = string.punctuation.encode() + bytes([*range(32), 127])
+SEPARATORS_TO_SPACES = bytes.maketrans(ASCII_SEPARATORS, b" " * len(ASCII_SEPARATORS))
 
 ORDINAL_NUMBER = re.compile(r"(\d+)(?:st|nd|rd|th)")
 ORDINAL_WORDS = (
@@ -76,7 +76,9 @@ def normalize_text(text: str) -> str:
     if not text.isascii():
         folded = unicodedata.normalize("NFC", "".join(map(_fold_character, text)))
         text = CJK_CHARACTER.sub(r" \g<0> ", folded)
-    return " ".join(text.lower().replace("&", " and ").translate(ASCII_FOLDING).split())
+    # bytes.translate is several times faster than str.translate, and leaves UTF-8 sequences alone.
+    encoded = text.lower().replace("&", " and ").encode()
+    return " ".join(encoded.translate(SEPARATORS_TO_SPACES, delete=b"'`").decode().split())
 
 
 def normalize_address(text: str) -> str:

@@ -1,9 +1,9 @@
 """The conversion of a place into rows of `search_entries`."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from functools import lru_cache
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.search.words import (
@@ -21,17 +21,10 @@ AREA_ALIASES = {"us-nyc": "NYC", "us-los-angeles": "LA"}
 FOOD_SHOP_PRIORITY = 1
 ALTERNATIVE_NAME_PRIORITY = 2
 
-
-class IndexedPlace(NamedTuple):
-    id: str
-    area_id: str
-    name: str
-    alternative_names: list[str]
-    is_food_shop: bool
-    street_address: str
-    locality: str | None
-    postcode: str | None
-    neighborhood_name: str | None
+PLACE_COLUMNS = """
+    places.id, places.area_id, places.name, alternative_names, is_food_shop,
+    street_address, locality, postcode, neighborhoods.name
+"""
 
 
 class Entry(NamedTuple):
@@ -47,53 +40,54 @@ class Entry(NamedTuple):
     address_parts: str
 
 
-class AddressPart(NamedTuple):
-    words: str
-    terms: str
+def generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
+    """Yield one entry per distinct name of `place`, a row of `PLACE_COLUMNS`."""
+    place_id, area_id, displayed_name, alternative_names, is_food_shop, *address = place
+    address_parts, address_terms = _parse_address(area_id, *address)
+    address_words = address_parts.replace(",", " ")
+    priority = shop_priority = FOOD_SHOP_PRIORITY if is_food_shop else 0
+    names = dict.fromkeys(map(normalize_search_text, [displayed_name, *alternative_names]))
+    for name in list(names)[:MAX_NAMES_PER_PLACE]:
+        canonical_words = get_canonical_words(name.split())
+        name_words = " ".join(canonical_words)
+        words = name_words + address_words
+        terms = " ".join([*map(get_name_term, canonical_words), address_terms])
+        yield Entry(place_id, name, priority, area_id, name_words, words, terms, address_parts)
+        priority = shop_priority + ALTERNATIVE_NAME_PRIORITY
 
 
-def generate_entries(place: IndexedPlace) -> Iterator[Entry]:
-    """Yield one entry per distinct name of `place`."""
-    parts = []
-    numbered_lines = []
-    for house_number, street in ADDRESS_LINE.findall(place.street_address):
-        parts.append(_parse_address_part(street))
+def _parse_address(
+    area_id: str,
+    street_address: str,
+    locality: str | None,
+    postcode: str | None,
+    neighborhood_name: str | None,
+) -> tuple[str, str]:
+    """Return the value of `address_parts` and the terms of an address."""
+    parts, terms = _parse_region(area_id, locality, neighborhood_name)
+    for house_number, street in [*ADDRESS_LINE.findall(street_address), ("", postcode or "")]:
+        street_words, street_terms = _parse_address_part(street)
+        parts += f",{street_words}"
+        terms += f" {street_terms}"
         if house_number:
-            parts.append(_parse_address_part(house_number))
-            numbered_lines.append(f"{parts[-1].words} {parts[-2].words}")
-    parts += map(_parse_address_part, _list_regions(place))
-    address_words, address_terms = zip(*dict.fromkeys(parts), strict=True)
-
-    names = dict.fromkeys(map(normalize_search_text, [place.name, *place.alternative_names]))
-    priority = FOOD_SHOP_PRIORITY if place.is_food_shop else 0
-    for index, name in enumerate(list(names)[:MAX_NAMES_PER_PLACE]):
-        name_words = get_canonical_words(name.split())
-        yield Entry(
-            place_id=place.id,
-            name=name,
-            priority=priority + ALTERNATIVE_NAME_PRIORITY if index > 0 else priority,
-            area_id=place.area_id,
-            name_words=" ".join(name_words),
-            words=" ".join([*name_words, *address_words]),
-            terms=" ".join([*map(get_name_term, name_words), *address_terms]),
-            address_parts=f",{','.join([*numbered_lines, *address_words])},",
-        )
+            number_words, number_terms = _parse_address_part(house_number)
+            parts += f",{number_words} {street_words}"
+            terms += f" {number_terms}"
+    return f",{parts},", terms
 
 
-def _list_regions(place: IndexedPlace) -> list[str]:
-    regions = (
-        place.postcode,
-        place.postcode and place.postcode.replace(" ", ""),
-        place.locality,
-        place.neighborhood_name,
-        AREAS_BY_ID[place.area_id].name,
-        AREA_ALIASES.get(place.area_id),
-    )
-    return [region for region in regions if region]
+@lru_cache(maxsize=4096)
+def _parse_region(
+    area_id: str, locality: str | None, neighborhood_name: str | None
+) -> tuple[str, str]:
+    names = {AREAS_BY_ID[area_id].name, AREA_ALIASES.get(area_id), locality, neighborhood_name}
+    parts, terms = zip(*map(_parse_address_part, sorted(filter(None, names))), strict=True)
+    return ",".join(parts), " ".join(terms)
 
 
 @lru_cache(maxsize=16_384)
-def _parse_address_part(text: str) -> AddressPart:
+def _parse_address_part(text: str) -> tuple[str, str]:
+    """Return the canonical words and the terms of `text`."""
     words = get_canonical_words(normalize_search_text(text).split())
     terms = [get_address_term(word) for word in words if word not in UNINDEXED_ADDRESS_WORDS]
-    return AddressPart(" ".join(words), " ".join(terms))
+    return " ".join(words), " ".join(terms)

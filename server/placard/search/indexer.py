@@ -1,51 +1,56 @@
 """The incremental maintenance of the search index."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from typing import Any, cast
 
 import psycopg
+from psycopg.types.json import Json
 from sqlalchemy import Connection, text
 
 from placard.ingestion.changes import PlaceChanges
-from placard.search.entries import Entry, IndexedPlace, generate_entries
+from placard.search.entries import PLACE_COLUMNS, Entry, generate_entries
 from placard.search.models import SearchEntry
 from placard.search.words import MIN_VOCABULARY_WORD_LENGTH
 
 # Bounds the memory held for places, whatever their number.
 BATCH_PLACE_COUNT = 20_000
 
-# Names and words are shared by all sources, whose loads may run concurrently.
-LOCK_INDEX = text("SELECT pg_advisory_xact_lock(hashtext('placard.search'))")
-SELECT_PLACES = text("""
-    SELECT places.id, places.area_id, places.name, alternative_names, is_food_shop,
-           street_address, locality, postcode, neighborhoods.name
+# Each statement's one parameter is a list, which psycopg sends faster as JSON than as an array.
+VALUES = "ARRAY(SELECT json_array_elements_text(:values))"
+SELECT_PLACES = text(f"""
+    SELECT {PLACE_COLUMNS}
     FROM places LEFT JOIN neighborhoods ON neighborhoods.id = places.neighborhood_id
-    WHERE places.id = ANY(:place_ids)
+    WHERE places.id = ANY({VALUES})
 """)
 COPY_ENTRIES = f"COPY {SearchEntry.__tablename__} ({', '.join(Entry._fields)}) FROM STDIN"
-DELETE_ENTRIES = text("DELETE FROM search_entries WHERE place_id = ANY(:place_ids) RETURNING name")
-DELETE_NAMES = text("DELETE FROM search_names WHERE key = ANY(:keys) AND name = ANY(:names)")
-COUNT_ENTRIES = """
+DELETE_ENTRIES = text(f"DELETE FROM search_entries WHERE place_id = ANY({VALUES}) RETURNING name")
+DELETE_NAMES = text(f"""
+    DELETE FROM search_names
+    WHERE (key, name) IN (SELECT replace(name, ' ', ''), name FROM unnest({VALUES}) AS name)
+""")
+COUNT_ENTRIES = f"""
     INSERT INTO search_names AS stored
         (key, key_length, name, reversed_key, place_count, priority, area_ids)
-    SELECT key, length(key), name, reverse(key),
-           count(*), min(priority), array_agg(DISTINCT area_id)
-    FROM search_entries, replace(name, ' ', '') AS key
-    WHERE {condition} GROUP BY key, name
+    SELECT key, length(key), name, reverse(key), place_count, priority, area_ids
+    FROM (
+        SELECT replace(name, ' ', '') AS key, name, count(*) AS place_count,
+               min(priority) AS priority, array_agg(DISTINCT area_id) AS area_ids
+        FROM search_entries WHERE {{column}} = ANY({VALUES}) GROUP BY name
+    ) AS totals
     ON CONFLICT (key, key_length, name) DO UPDATE SET
         place_count = stored.place_count + excluded.place_count,
         priority = least(stored.priority, excluded.priority),
         area_ids = ARRAY(SELECT DISTINCT unnest(stored.area_ids || excluded.area_ids))
 """
-COUNT_ENTRIES_OF_PLACES = text(COUNT_ENTRIES.format(condition="place_id = ANY(:place_ids)"))
-COUNT_ENTRIES_OF_NAMES = text(COUNT_ENTRIES.format(condition="name = ANY(:names)"))
-INSERT_WORDS = text("""
+COUNT_ENTRIES_OF_PLACES = text(COUNT_ENTRIES.format(column="place_id"))
+COUNT_ENTRIES_OF_NAMES = text(COUNT_ENTRIES.format(column="name"))
+INSERT_WORDS = text(f"""
     INSERT INTO search_words (word, reversed_word)
-    SELECT word, reverse(word) FROM unnest(CAST(:words AS text[])) AS word
-    ON CONFLICT DO NOTHING
+    SELECT word, reverse(word) FROM unnest({VALUES}) AS word ON CONFLICT DO NOTHING
 """)
 # Every search would otherwise scan the entries that the GIN index has not merged yet.
 MERGE_PENDING_TERMS = text("SELECT gin_clean_pending_list('ix_search_entries_terms')")
+LOCK_SHARED_TABLES = text("SELECT pg_advisory_xact_lock(hashtext('placard.search'))")
 
 
 def refresh_search_index(connection: Connection, changes: PlaceChanges) -> None:
@@ -63,38 +68,34 @@ def reindex_places(connection: Connection, place_ids: Sequence[str]) -> None:
 
 
 def _update_index(connection: Connection, obsolete_ids: list[str], current_ids: list[str]) -> None:
-    connection.execute(LOCK_INDEX)
-    if obsolete_ids:
-        _remove_places(connection, obsolete_ids)
+    obsolete_names = list(set(connection.scalars(DELETE_ENTRIES, _bind_values(obsolete_ids))))
+    words: set[str] = set()
     for start in range(0, len(current_ids), BATCH_PLACE_COUNT):
-        _add_places(connection, current_ids[start : start + BATCH_PLACE_COUNT])
+        words |= _insert_entries(connection, current_ids[start : start + BATCH_PLACE_COUNT])
     connection.execute(MERGE_PENDING_TERMS)
 
-
-def _remove_places(connection: Connection, place_ids: list[str]) -> None:
-    names = list(set(connection.scalars(DELETE_ENTRIES, {"place_ids": place_ids})))
-    keys = [name.replace(" ", "") for name in names]
-    connection.execute(DELETE_NAMES, {"keys": keys, "names": names})
-    connection.execute(COUNT_ENTRIES_OF_NAMES, {"names": names})
-
-
-def _add_places(connection: Connection, place_ids: list[str]) -> None:
-    rows = connection.execute(SELECT_PLACES, {"place_ids": place_ids}).all()
-    entries = (entry for row in rows for entry in generate_entries(IndexedPlace._make(row)))
-    words = _copy_entries(connection, entries)
-    vocabulary = [
-        word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()
-    ]
-    connection.execute(COUNT_ENTRIES_OF_PLACES, {"place_ids": place_ids})
-    connection.execute(INSERT_WORDS, {"words": sorted(vocabulary)})
+    # Names and words are shared by all partitions, whose loads may run concurrently.
+    connection.execute(LOCK_SHARED_TABLES)
+    connection.execute(INSERT_WORDS, _bind_values(sorted(words)))
+    connection.execute(COUNT_ENTRIES_OF_PLACES, _bind_values(current_ids))
+    if obsolete_names:
+        # A minimum and a set of areas cannot be decremented, so these names are counted anew.
+        connection.execute(DELETE_NAMES, _bind_values(obsolete_names))
+        connection.execute(COUNT_ENTRIES_OF_NAMES, _bind_values(obsolete_names))
 
 
-def _copy_entries(connection: Connection, entries: Iterable[Entry]) -> set[str]:
-    """Write `entries` while they are generated, and return their distinct words."""
+def _insert_entries(connection: Connection, place_ids: list[str]) -> set[str]:
+    """Write the entries of `place_ids`, and return their words that belong in the vocabulary."""
+    places = connection.execute(SELECT_PLACES, _bind_values(place_ids)).all()
     words: set[str] = set()
     driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)
     with driver.cursor() as cursor, cursor.copy(COPY_ENTRIES) as copy:
-        for entry in entries:
-            copy.write_row(entry)
-            words.update(entry.words.split())
-    return words
+        for place in places:
+            for entry in generate_entries(place):
+                copy.write_row(entry)
+                words.update(entry.words.split())
+    return {word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()}
+
+
+def _bind_values(values: list[str]) -> dict[str, Json]:
+    return {"values": Json(values)}

@@ -1,6 +1,6 @@
 """Other spellings of a query's words, tried when the query as typed matches nothing."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Iterable, Sequence
 from itertools import pairwise
 from string import ascii_lowercase
 
@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from placard.search.conditions import format_prefix_test
 from placard.search.query import Spelling, get_typed_spellings, list_transpositions, split_in_half
-from placard.search.words import DIGITS_BY_NUMBER_WORD, get_canonical_word, get_canonical_words
+from placard.search.words import DIGITS_BY_NUMBER_WORD, get_canonical_words
 from placard.text import ADDRESS_ABBREVIATIONS
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
@@ -53,9 +53,10 @@ async def fetch_spellings(
         ]
     for pair in pairwise(words):
         for word in get_canonical_words(pair):
-            spellings[word].append(Spelling((get_canonical_word("".join(pair)),)))
-    if len(spellings) > 1 and (last_word := get_canonical_word(words[-1])) in spellings:
-        spellings[last_word] += _list_completions(words[-1])
+            spellings[word] += _list_spellings(["".join(pair)])
+    # A short prefix has no index term, so other words must select the entries.
+    if len(spellings) > 1 and words[-1] in spellings:
+        spellings[words[-1]] += _list_completions(words[-1])
     # A lone letter is often a stray keystroke or stands for "&".
     return {word: group for word, group in spellings.items() if not _is_lone_letter(word)}
 
@@ -85,13 +86,11 @@ def _get_max_distance(word: str) -> int:
     return 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
 
 
-def _list_corrections(word: str, candidates: Collection[str]) -> list[Spelling]:
+def _list_corrections(word: str, candidates: Iterable[str]) -> list[Spelling]:
     max_distance = _get_max_distance(word)
-    return [
-        Spelling((get_canonical_word(candidate),))
-        for candidate in candidates
-        if 0 < OSA.distance(word, candidate) <= max_distance
-    ]
+    return _list_spellings(
+        candidate for candidate in candidates if 0 < OSA.distance(word, candidate) <= max_distance
+    )
 
 
 def _list_splits(word: str) -> list[tuple[str, str]]:
@@ -100,7 +99,9 @@ def _list_splits(word: str) -> list[tuple[str, str]]:
 
 def _list_completions(prefix: str) -> list[Spelling]:
     replaced_words = (word for word in REPLACED_WORDS if word.startswith(prefix))
-    return [
-        Spelling((prefix,), is_prefix=True),
-        *(Spelling((get_canonical_word(word),)) for word in replaced_words),
-    ]
+    return [Spelling((prefix,), is_prefix=True), *_list_spellings(replaced_words)]
+
+
+def _list_spellings(words: Iterable[str]) -> list[Spelling]:
+    canonical_forms = (get_canonical_words([word]) for word in words)
+    return [Spelling(tuple(form)) for form in canonical_forms if form]

@@ -1,5 +1,6 @@
 """How a name or an address becomes indexed words. Places and queries use the same functions."""
 
+import re
 from collections.abc import Iterable
 from functools import lru_cache
 
@@ -21,20 +22,16 @@ NUMBER_WORDS = (
     *("seven", "eight", "nine", "ten", "eleven", "twelve"),
 )
 DIGITS_BY_NUMBER_WORD = {word: str(number) for number, word in enumerate(NUMBER_WORDS, start=1)}
+JOINED_UK_POSTCODE = re.compile(r"([a-z]{1,2}\d[a-z\d]?)(\d[a-z]{2})")
 
 
 def normalize_search_text(text: str) -> str:
     return normalize_text(text)[:MAX_TEXT_LENGTH].rstrip()
 
 
-@lru_cache(maxsize=32_768)
-def get_canonical_word(word: str) -> str:
-    """Return the spelling under which `word` is matched: "st" for "street", "7" for "seven"."""
-    return DIGITS_BY_NUMBER_WORD.get(word) or abbreviate_address_word(word)
-
-
 def get_canonical_words(words: Iterable[str]) -> list[str]:
-    return [get_canonical_word(word) for word in words if word not in STOP_WORDS]
+    """Return the forms under which the normalized `words` are matched, without stop words."""
+    return " ".join(map(_get_canonical_form, words)).split()
 
 
 def get_name_term(word: str) -> str:
@@ -43,3 +40,13 @@ def get_name_term(word: str) -> str:
 
 def get_address_term(word: str) -> str:
     return "@" + word[:TERM_LENGTH]
+
+
+@lru_cache(maxsize=32_768)
+def _get_canonical_form(word: str) -> str:
+    """Return "st" for "street", "7" for "seven", "e1 6an" for "e16an" and "" for a stop word."""
+    if word in STOP_WORDS:
+        return ""
+    if postcode := JOINED_UK_POSTCODE.fullmatch(word):
+        return " ".join(postcode.groups())
+    return DIGITS_BY_NUMBER_WORD.get(word) or abbreviate_address_word(word)
