@@ -4,6 +4,7 @@ import re
 from functools import lru_cache
 from typing import NamedTuple
 
+from placard.casing import capitalize_name
 from placard.text import normalize_address
 
 # The three word sets hold the spellings that `normalize_address` returns.
@@ -31,6 +32,8 @@ HOUSE_NUMBER = re.compile(
 )
 # In "12, High Street" the comma does not end a line.
 LINE_SEPARATOR = re.compile(r"(?<!^\d)(?<!^\d\d)(?<!^\d\d\d),")
+CARDINAL_STREET_NUMBER = re.compile(r"\b\d{1,3}(?= (?:St|Street|Ave|Avenue|Road|Drive|Place)\b)")
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
 UK_POSTCODE = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?) ?(\d)([A-Z]{2})")
 US_POSTCODE = re.compile(r"(\d{5})(?:[- ]?\d{4})?")
 
@@ -94,12 +97,25 @@ def parse_street(text: str) -> Street | None:
         index for index in range(name_start + 1, len(keys)) if keys[index] in TERMINAL_STREET_TYPES
     )
     end = next(type_indexes, len(keys) - 1) + 1
+    if keys[0] == "ave" and len(keys) > 1 and len(keys[1]) == 1:
+        end = 2  # "Avenue A"
     while end < len(keys) and keys[end] in TERMINAL_STREET_TYPES:
         end += 1
     has_type = end > 1 and keys[end - 1] in STREET_TYPES
     if end < len(keys) and keys[end] in DIRECTIONS:
         end += 1
     return Street(" ".join(word for word, _ in words[:end]), " ".join(keys[:end]), has_type)
+
+
+def format_street_name(name: str) -> str:
+    """Return "West 57th Street" for "WEST 57 STREET"."""
+    return CARDINAL_STREET_NUMBER.sub(_format_ordinal, capitalize_name(name))
+
+
+def _format_ordinal(match: re.Match[str]) -> str:
+    number = int(match[0])
+    suffix = "th" if 11 <= number % 100 <= 13 else ORDINAL_SUFFIXES.get(number % 10, "th")
+    return f"{number}{suffix}"
 
 
 def shorten_street_key(key: str) -> str:

@@ -7,11 +7,13 @@ from collections.abc import Iterator, Sequence
 from statistics import mode
 from typing import NamedTuple
 
+from placard.areas.catalog import AreaDefinition
 from placard.enums import Country
 from placard.geocode.addresses import (
     UK_POSTCODE,
     US_POSTCODE,
     HouseNumber,
+    format_street_name,
     parse_street_address,
     shorten_street_key,
 )
@@ -31,7 +33,8 @@ STREET_CELL_DEGREES = {Country.US: 0.02, Country.GB: 0.008}
 MIN_TOWN_PLACE_COUNT = 10
 # Comparable to a busy street, so that neither kind hides the other from a short prefix.
 NEIGHBORHOOD_WEIGHT = 150
-NAME_SEPARATOR = re.compile(r"[-/()]")
+AREA_WEIGHT = 10_000
+NAME_SEPARATOR = re.compile(r"[-/()&]")
 
 
 class LocatedAddress(NamedTuple):
@@ -59,24 +62,26 @@ class Entry(NamedTuple):
 
 
 def create_street_entries(addresses: Sequence[LocatedAddress], country: Country) -> Iterator[Entry]:
+    # A British partition is one borough, within which the town on an address is arbitrary.
+    is_british = country is Country.GB
     streets: dict[tuple[str, str | None], list[StreetMember]] = defaultdict(list)
     for address in addresses:
         if parsed := parse_street_address(address.street_address):
             street, house_number = parsed
             member = StreetMember(street.name, house_number, address)
-            streets[street.key, address.locality].append(member)
-    for (key, locality), members in streets.items():
-        sections = _split_street(members, STREET_CELL_DEGREES[country])
-        for points, section_members in sections:
+            streets[street.key, None if is_british else address.locality].append(member)
+    for (key, _), street_members in streets.items():
+        sections = _split_street(street_members, STREET_CELL_DEGREES[country])
+        for points, members in sections:
             yield Entry(
                 GeocodeKind.STREET,
                 key,
                 shorten_street_key(key),
-                _get_most_common([member.street_name for member in section_members]),
-                _describe_section(locality, section_members) if len(sections) > 1 else locality,
-                len(section_members),
+                format_street_name(_get_most_common([member.street_name for member in members])),
+                _describe_locality(members, has_district=is_british or len(sections) > 1),
+                len(members),
                 get_bounding_box(points),
-                _locate_house_numbers(section_members),
+                _locate_house_numbers(members),
             )
 
 
@@ -100,13 +105,19 @@ def _split_street(
 
 
 def _get_most_common(names: list[str]) -> str:
-    return names[0] if len(names) <= 2 else mode(names)
+    if len(names) > 2:
+        return mode(names)
+    return names[0] if names else ""
 
 
-def _describe_section(locality: str | None, members: list[StreetMember]) -> str:
-    """Add the postal district, which distinguishes same-named streets in one town."""
-    districts = [code.split()[0][:5] for member in members if (code := member.address.postcode)]
-    return f"{locality or ''} {mode(districts) if districts else ''}".strip()
+def _describe_locality(members: list[StreetMember], *, has_district: bool) -> str | None:
+    """The postal district distinguishes same-named streets in one town."""
+    addresses = [member.address for member in members]
+    locality = _get_most_common([address.locality for address in addresses if address.locality])
+    if has_district:
+        postcodes = (address.postcode for address in addresses if address.postcode)
+        locality += " " + _get_most_common([code.partition(" ")[0][:5] for code in postcodes])
+    return locality.strip() or None
 
 
 def _locate_house_numbers(members: list[StreetMember]) -> dict[str, Coordinates]:
@@ -146,7 +157,7 @@ def create_postcode_entries(addresses: Sequence[LocatedAddress]) -> Iterator[Ent
 def create_town_entries(addresses: Sequence[LocatedAddress]) -> Iterator[Entry]:
     towns: dict[str, list[LocatedAddress]] = defaultdict(list)
     for address in addresses:
-        if address.locality:
+        if address.locality and "," not in address.locality:
             towns[address.locality].append(address)
     for name, members in towns.items():
         if len(members) >= MIN_TOWN_PLACE_COUNT:
@@ -158,6 +169,11 @@ def _get_compact_box(addresses: list[LocatedAddress]) -> BoundingBox:
     # Distinct points, because a food hall would otherwise make every neighbor an outlier.
     points = list(dict.fromkeys(address.point for address in addresses))
     return get_bounding_box(remove_outliers(points))
+
+
+def create_area_entry(area: AreaDefinition) -> Entry:
+    key = normalize_address(area.name)
+    return Entry(GeocodeKind.NEIGHBORHOOD, key, key, area.name, None, AREA_WEIGHT, area.bbox)
 
 
 def create_neighborhood_entries(

@@ -62,8 +62,6 @@ def are_boxes_adjacent(first: BoundingBox, second: BoundingBox) -> bool:
     return max(longitude_gap, latitude_gap) <= MIN_OUTLIER_DISTANCE_DEGREES
 
 
-def merge_adjacent_boxes(boxes: Sequence[BoundingBox]) -> BoundingBox:
-    """Return the first of `boxes`, extended by those adjacent to it."""
-    adjacent_boxes = (box for box in boxes if are_boxes_adjacent(boxes[0], box))
-    wests, souths, easts, norths = zip(*adjacent_boxes, strict=True)
+def merge_boxes(*boxes: BoundingBox) -> BoundingBox:
+    wests, souths, easts, norths = zip(*boxes, strict=True)
     return BoundingBox(min(wests), min(souths), max(easts), max(norths))

@@ -10,6 +10,7 @@ from placard.areas.catalog import AREAS_BY_ID
 from placard.geocode.entries import (
     Entry,
     LocatedAddress,
+    create_area_entry,
     create_postcode_entries,
     create_street_entries,
     create_town_entries,
@@ -66,13 +67,14 @@ def refresh_geocode_entries(connection: Connection, changes: PlaceChanges) -> No
 def replace_neighborhood_entries(
     connection: Connection, area_id: str, entries: Iterable[tuple[str, Entry]]
 ) -> None:
-    """Replace the area's neighborhood names with `entries`, each given with its neighborhood ID."""
+    """Replace the names of the area and of its neighborhoods, each paired with its ID."""
     connection.execute(
         delete(GeocodeEntry).where(
             GeocodeEntry.area_id == area_id, GeocodeEntry.partition_id.is_(None)
         )
     )
-    _insert_entries(connection, area_id, None, entries)
+    area_entry = (None, create_area_entry(AREAS_BY_ID[area_id]))
+    _insert_entries(connection, area_id, None, [area_entry, *entries])
 
 
 def _insert_entries(

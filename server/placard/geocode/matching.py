@@ -5,8 +5,9 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
-from placard.geocode.addresses import DIRECTIONS
+from placard.geocode.addresses import DIRECTIONS, STREET_TYPES
 from placard.geocode.query import Reading
+from placard.geocode.repository import Candidate
 from placard.geocode.schemas import GeocodeKind
 from placard.text import normalize_address
 
@@ -26,84 +27,71 @@ POSTAL_TOWN_NAMES = {"Manhattan": "New York"}
 
 class Precision(IntEnum):
     WHOLE_NAME = 0
-    WHOLE_WORDS = 1
-    PREFIX = 2
-    INNER_WORDS = 3
+    PREFIX = 1
+    INNER_WORDS = 2
 
 
 class Match(NamedTuple):
     unexplained_word_count: int
     """Words of the query that are neither the entry's name nor its surroundings."""
-    locality_word_count: int
     precision: Precision
+    locality_word_count: int
 
 
-def match_entry(
-    reading: Reading, kind: GeocodeKind, key: str, area_id: str, locality: str | None
-) -> Match | None:
+def match_candidate(reading: Reading, candidate: Candidate) -> Match | None:
+    kind, entry_words = candidate.kind, candidate.key.split()
     if reading.house_number and kind is not GeocodeKind.STREET:
         return None
-    entry_words = key.split()
     if reading.is_postcode:
         is_equal = kind is GeocodeKind.POSTCODE and entry_words == reading.words
-        return Match(0, 0, Precision.WHOLE_NAME) if is_equal else None
+        return Match(0, Precision.WHOLE_NAME, 0) if is_equal else None
     if kind is GeocodeKind.POSTCODE and len(reading.words) == 1:
         entry_words = ["".join(entry_words)]
-    matches = (
-        _match_words(reading, query_start, entry_words, entry_start, area_id, locality)
-        for query_start, entry_start in _list_alignments(reading.words, entry_words, kind)
-    )
+
+    matches = [_match_words(reading, 0, entry_words, candidate)]
+    if kind is GeocodeKind.NEIGHBORHOOD:
+        for start in range(1, len(entry_words)):
+            if match := _match_words(reading, 0, entry_words[start:], candidate):
+                matches.append(match._replace(precision=Precision.INNER_WORDS))
+    # Either side may omit a street's direction.
+    elif entry_words[0] in DIRECTIONS and len(entry_words) > 2:
+        matches.append(_match_words(reading, 0, entry_words[1:], candidate))
+    elif reading.words[0] in DIRECTIONS and len(reading.words) > 2:
+        matches.append(_match_words(reading, 1, entry_words, candidate))
     return min(filter(None, matches), default=None)
 
 
-def _list_alignments(
-    query_words: list[str], entry_words: list[str], kind: GeocodeKind
-) -> list[tuple[int, int]]:
-    """Return the indexes in the query and in the entry at which the two names may start."""
-    if kind is GeocodeKind.NEIGHBORHOOD:
-        return [(0, index) for index in range(len(entry_words))]
-    alignments = [(0, 0)]
-    # Either side may omit a street's direction.
-    if entry_words[0] in DIRECTIONS and len(entry_words) > 2:
-        alignments.append((0, 1))
-    elif query_words[0] in DIRECTIONS and len(query_words) > 2:
-        alignments.append((1, 0))
-    return alignments
-
-
 def _match_words(
-    reading: Reading,
-    query_start: int,
-    entry_words: list[str],
-    entry_start: int,
-    area_id: str,
-    locality: str | None,
+    reading: Reading, query_start: int, name_words: list[str], candidate: Candidate
 ) -> Match | None:
+    """Match `name_words` at index `query_start`, and the rest of the query to the surroundings."""
     index, precision = query_start, Precision.WHOLE_NAME
-    is_name_finished = True
-    for entry_word in entry_words[entry_start:]:
-        if index < len(reading.words) and reading.words[index] == entry_word:
+    for word in name_words:
+        if index < len(reading.words) and reading.words[index] == word:
             index += 1
-        elif _is_prefix(reading, index, entry_word):
+        elif _is_prefix(reading, index, word):
             index, precision = index + 1, Precision.PREFIX
         else:
-            is_name_finished, precision = False, max(precision, Precision.WHOLE_WORDS)
             break
     if index == query_start:
         return None
-    if query_start or (entry_start and entry_words[entry_start - 1] not in DIRECTIONS):
-        precision = Precision.INNER_WORDS
+    omitted_words = name_words[index - query_start :]
+    if index == len(reading.words) and not query_start:
+        return Match(0, Precision.PREFIX if omitted_words else precision, 0)
 
-    locality_words, area_words = _get_surrounding_words(area_id, locality)
-    locality_count = unexplained_count = 0
+    locality_words, area_words = _get_surrounding_words(candidate.area_id, candidate.locality)
+    locality_count, unexplained_count = 0, query_start
     for remaining_index in range(index, len(reading.words)):
         if _is_among(reading, remaining_index, locality_words):
             locality_count += 1
         elif not _is_among(reading, remaining_index, area_words):
             unexplained_count += 1
-    if unexplained_count and not is_name_finished:
+    if not omitted_words:
+        return Match(unexplained_count, precision, locality_count)
+    # "milwaukee chicago" omits the type of Milwaukee Avenue, but "57 st" names another street.
+    if unexplained_count or reading.words[index] in STREET_TYPES:
         return None
-    return Match(unexplained_count, locality_count, precision)
+    return Match(0, Precision.INNER_WORDS, locality_count)
 
 
 def _is_prefix(reading: Reading, index: int, word: str) -> bool:

@@ -25,7 +25,7 @@ class GeocodeEntry(Base):
     name: Mapped[str]
     locality: Mapped[str | None]
     weight: Mapped[int]
-    """Orders equally good matches. The number of places, except for neighborhoods."""
+    """The number of places. A constant for a neighborhood, which is counted when it matches."""
     west: Mapped[float]
     south: Mapped[float]
     east: Mapped[float]

@@ -87,7 +87,12 @@ def parse_query(query: str) -> list[Reading]:
         readings.append(Reading((match[1],), is_postcode=True))
     if match:
         text = text[: match.start()]
-    readings.append(Reading(tuple(normalize_text(text).split())))
+    words = tuple(normalize_text(text).split())
+    readings.append(Reading(words))
+    if words[:1] == ("the",):
+        readings.append(Reading(words[1:]))
+    elif len(words) == 2 and "".join(words).isalpha():
+        readings.append(Reading(("".join(words),)))  # "o hare", "so ho"
     if number := HOUSE_NUMBER.search(text):
         street_words = normalize_text(text[number.end() :]).split()
         address = Reading(tuple(street_words), HouseNumber(number[1], number[2]))

@@ -10,10 +10,12 @@ from placard.geocode.schemas import GeocodeKind
 from placard.geometry import BoundingBox
 
 # Each key is looked up separately, so that a common word cannot displace a rare name.
-# U+10FFFF sorts after any text that can follow a prefix.
+# U+10FFFF sorts after any text that can follow a prefix. OFFSET 0 keeps the planner from
+# flattening the subquery, which would sum the counts twice.
 SELECT_CANDIDATES = text("""
     SELECT entry.id, entry.kind, entry.key, entry.name, entry.locality, entry.area_id,
-        entry.weight, entry.neighborhood_id, entry.west, entry.south, entry.east, entry.north
+        coalesce(stored.place_count, entry.weight), entry.neighborhood_id,
+        entry.west, entry.south, entry.east, entry.north
     FROM unnest(ARRAY(
         SELECT match.id
         FROM unnest(CAST(:prefixes AS text[])) AS prefix, LATERAL (
@@ -37,13 +39,16 @@ SELECT_CANDIDATES = text("""
         ) match
     )) AS candidate (id)
     JOIN geocode_entries entry USING (id)
-    WHERE entry.neighborhood_id IS NULL OR (
-        SELECT min_place_count = 0 OR min_place_count <= (
-            SELECT sum(clean + mid + cooked + unrated) FROM neighborhood_counts
+    LEFT JOIN LATERAL (
+        SELECT min_place_count, (
+            SELECT coalesce(sum(clean + mid + cooked + unrated), 0) FROM neighborhood_counts
             WHERE neighborhood_id = neighborhoods.id
-        )
-        FROM neighborhoods WHERE neighborhoods.id = entry.neighborhood_id
-    )
+        ) AS place_count
+        FROM neighborhoods
+        WHERE neighborhoods.id = entry.neighborhood_id
+        OFFSET 0
+    ) stored ON true
+    WHERE (stored.place_count < stored.min_place_count) IS NOT TRUE
 """)
 SELECT_POINTS = select(GeocodeEntry.id, GeocodeEntry.points).where(
     GeocodeEntry.id == any_(bindparam("entry_ids"))
@@ -60,6 +65,7 @@ class Candidate(NamedTuple):
     weight: int
     neighborhood_id: str | None
     bbox: BoundingBox
+    is_point: bool
 
 
 async def find_candidates(
@@ -75,7 +81,7 @@ async def find_candidates(
     }
     rows = await connection.execute(SELECT_CANDIDATES, parameters)
     return [
-        Candidate._make((row[0], GeocodeKind(row[1]), *row[2:8], BoundingBox._make(row[8:])))
+        Candidate._make((row[0], GeocodeKind(row[1]), *row[2:8], BoundingBox._make(row[8:]), False))
         for row in rows
     ]
 

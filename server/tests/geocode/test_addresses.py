@@ -1,6 +1,6 @@
 import pytest
 
-from placard.geocode.addresses import parse_street_address
+from placard.geocode.addresses import format_street_name, parse_street_address
 
 
 @pytest.mark.parametrize(
@@ -33,3 +33,18 @@ def test_street_and_number_are_found(street_address, expected_street, expected_n
 @pytest.mark.parametrize("street_address", ["", "Terminal 4", "12 - 14", "Juniper Shopping Mall"])
 def test_text_without_a_street_is_skipped(street_address):
     assert parse_street_address(street_address) is None
+
+
+@pytest.mark.parametrize(
+    ("published", "expected"),
+    [
+        ("WEST 42 STREET", "West 42nd Street"),
+        ("112 AVENUE", "112th Avenue"),
+        ("15TH AVE NW", "15th Ave NW"),
+        ("AVENUE OF THE AMERICAS", "Avenue of the Americas"),
+        ("ST JOHN'S WOOD ROAD", "St John's Wood Road"),
+        ("N Interstate 35", "N Interstate 35"),
+    ],
+)
+def test_street_name_is_readable(published, expected):
+    assert format_street_name(published) == expected

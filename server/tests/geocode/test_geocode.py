@@ -44,7 +44,7 @@ def locations(engine):
             ("352 5th Avenue", "Brooklyn", "11215", 40.670, -73.985),
             ("354 5th Avenue", "Brooklyn", "11215", 40.669, -73.986),
             ("10 West 57th Street", "Manhattan", "10019", 40.763, -73.975),
-            ("10 East 57th Street", "Manhattan", "10022", 40.762, -73.973),
+            ("10 EAST 57 STREET", "Manhattan", "10022", 40.762, -73.973),
             ("8 Saint Marks Place", "Manhattan", "10014-2210", 40.729, -73.989),
             ("40-24 Main Street", "Queens", "11354", 40.759, -73.830),
             ("5 Logan Street", "Brooklyn", "11208", 40.685, -73.880),
@@ -78,7 +78,7 @@ class TestQueries:
                 "logan squ",
                 "logan square, chicago",
             ],
-            ("neighborhood", "Lake View"): ["lake view", "lakeview"],
+            ("neighborhood", "Lake View"): ["lake view", "lakeview", "the lake view"],
             ("neighborhood", "SoHo-Little Italy"): ["soho", "little italy", "italy"],
             ("street", "5th Avenue"): ["5th ave", "fifth avenue", "5 av", "5th aven", "fift", "5t"],
             ("street", "West 57th Street"): [
@@ -93,6 +93,7 @@ class TestQueries:
                 "north milw",
                 "milwaukee chicago",
             ],
+            ("neighborhood", "New York City"): ["new york"],
             ("postcode", "10014"): ["10014", "10014-2210", "new york ny 10014"],
             ("postcode", "E8 1"): ["e8 1", "E81", "e8 1a", "E8 1ZZ"],
             ("postcode", "E8 1AB"): ["E81AB", "e8 1ab", "London E8 1AB"],
@@ -185,6 +186,22 @@ def test_postcode_spans_adjacent_partitions(engine, client):
     result = geocode(client, "e8")[0]
 
     assert (result["name"], result["bbox"]) == ("E8", [-0.078, 51.546, -0.075, 51.547])
+
+
+def test_british_street_continues_across_boroughs(engine, client):
+    for borough, lng in (("camden", -0.130), ("westminster", -0.133)):
+        addresses = [("1 Alder Street", "London", "W1D 1AA", 51.516, lng)]
+        load_addresses(engine, "gb-london", addresses, partition_id=borough)
+
+    [result] = geocode(client, "alder street")
+
+    assert result["bbox"] == [-0.133, 51.516, -0.130, 51.516]
+
+
+def test_whole_name_precedes_a_longer_name(engine, client):
+    load_boundaries(engine, "us-chicago", create_chicago_features("EAST PULLMAN", "PULLMAN"))
+
+    assert [result["name"] for result in geocode(client, "pullman")] == ["Pullman", "East Pullman"]
 
 
 def test_town_is_found_from_its_places(engine, client):

@@ -1,10 +1,10 @@
 """Readable neighborhood names from each publisher's feature properties."""
 
-import re
 from collections import Counter
 from collections.abc import Iterable, Mapping
 from typing import Any, NamedTuple
 
+from placard.casing import capitalize_name
 from placard.text import collapse_whitespace, normalize_text
 
 Properties = Mapping[str, Any]
@@ -20,7 +20,6 @@ REPLACEMENTS = {
     "Silverlake": "Silver Lake",
     "SODO": "SoDo",
 }
-WORD_SPELLINGS = {"At": "at", "Lbj": "LBJ", "Mlk": "MLK"}
 
 
 class PublishedName(NamedTuple):
@@ -41,17 +40,7 @@ def _read_text(properties: Properties, key: str) -> str:
 
 
 def _format_name(name: str) -> str:
-    if name in REPLACEMENTS:
-        return REPLACEMENTS[name]
-    if not name.isupper():
-        return name
-    return re.sub(r"[A-Z']+", lambda word: _capitalize_word(word[0]), name.replace("--", "/"))
-
-
-def _capitalize_word(word: str) -> str:
-    if word.startswith("MC"):
-        return "Mc" + word[2:].capitalize()
-    return WORD_SPELLINGS.get(word.capitalize(), word.capitalize())
+    return REPLACEMENTS.get(name) or capitalize_name(name.replace("--", "/"))
 
 
 def read_plain_name(key: str, properties: Properties) -> PublishedName:
