@@ -18,14 +18,15 @@ from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
 MAX_PLACE_COUNT = 300
 # The surplus shows that the view is truncated, and replaces shared points too large to fit.
 CANDIDATE_PLACE_COUNT = MAX_PLACE_COUNT + 30
+# A large shared point may not fit, so it must not use up the surplus.
+MAX_POINT_WEIGHT = 8
 
 # Reads one level after another until enough places are found, so the work depends on the cap
-# and not on the size of the view. A point with more places than the cap never counts.
+# and not on the size of the view.
 CANDIDATE_POINTS = (
     text(f"""
         WITH RECURSIVE visible AS NOT MATERIALIZED (
-            SELECT lat, lng, level, priority,
-                   CASE WHEN place_count <= {MAX_PLACE_COUNT} THEN place_count ELSE 0 END AS weight
+            SELECT lat, lng, level, priority, least(place_count, {MAX_POINT_WEIGHT}) AS weight
             FROM map_points
             WHERE verdict = ANY(:verdicts)
                 AND lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east

@@ -72,6 +72,8 @@ def create_source_note(place: PlaceDetail) -> str | None:
         return source_note
     if not place.has_history:
         return "This source has not published an inspection history for this place."
-    if not place.has_violations:
-        return "This source has not published any violation details for this place."
-    return None
+    if place.has_violations:
+        return None
+    if all(inspection.violations == [] for inspection in place.inspections):
+        return "This source lists no violations for these inspections."
+    return "This source has not published any violation details for this place."

@@ -138,6 +138,14 @@ def test_point_larger_than_the_cap_does_not_empty_the_view(client, engine):
     assert (len(view["places"]), view["truncated"]) == (20, True)
 
 
+def test_smaller_points_replace_one_that_does_not_fit(client, engine):
+    first = create_stacked_records(200, Coordinates(40.61, -74.09), "first")
+    second = create_stacked_records(200, Coordinates(40.89, -73.81), "second")
+    load_places(engine, "us-nyc", first + second + create_scattered_records(500))
+
+    assert len(fetch_view(client, CITY)["places"]) == 300
+
+
 def test_follows_a_reload(client, engine):
     moved, regraded, removed = create_scattered_records(3)
     load_places(engine, "us-nyc", [moved, regraded, removed])

@@ -187,6 +187,11 @@ def test_special_status_has_one_note(fetch_detail, area_id, overrides, expected_
             (create_inspection_record(violations=None),),
             "This source has not published any violation details for this place.",
         ),
+        (
+            "us-nyc",
+            (create_inspection_record(violations=()),),
+            "This source lists no violations for these inspections.",
+        ),
         ("us-nyc", (create_inspection_record(violations=(VIOLATION,)),), None),
     ],
 )

@@ -29,7 +29,7 @@
 
       <section class="card {{ place.verdict.value }}" aria-label="Hygiene grade">
         <div class="badge">
-          <span class="{{ 'word' if place.badge.text | length > 3 else 'symbol' }}">{{ place.badge.text }}</span>
+          <span class="{{ 'word' if place.badge.text | length > 2 else 'symbol' }}">{{ place.badge.text }}</span>
           {% if place.badge.caption %}<small>{{ place.badge.caption }}</small>{% endif %}
         </div>
         <div>
