@@ -18,6 +18,7 @@ from placard.config import Settings
 from placard.database import create_job_engine
 from placard.ingestion.boundaries.command import ingest_boundaries
 from placard.ingestion.failures import describe_failure
+from placard.ingestion.memory import tune_garbage_collector
 from placard.ingestion.metrics import serve_metrics
 from placard.ingestion.pipeline import IngestOptions, ingest_source
 from placard.ingestion.results import SourceResult
@@ -29,8 +30,9 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 
 
 @app.callback()
-def describe_commands() -> None:
+def configure_process() -> None:
     """Load official food hygiene data into the database at DATABASE_URL."""
+    tune_garbage_collector()
 
 
 @app.command()

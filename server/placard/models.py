@@ -1,7 +1,7 @@
 """The stored inspection data. The schema changes only through migrations.
 
-The bulk-loaded tables have no foreign keys to `areas` and `places`: the loader is their only
-writer and keeps them consistent, and a check per row would cost more than the load itself.
+The bulk-loaded tables have no foreign keys: the loaders are their only writers and keep them
+consistent, and a check per row would cost more than the load itself.
 """
 
 import datetime
@@ -121,12 +121,10 @@ class Place(Base):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     location: Mapped[WKBElement | None] = mapped_column(
-        Geometry("POINT", srid=4326),
+        Geometry("POINT", srid=4326, spatial_index=False),
         Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)", persisted=True),
     )
-    neighborhood_id: Mapped[str | None] = mapped_column(
-        ForeignKey("neighborhoods.id", ondelete="SET NULL"), index=True
-    )
+    neighborhood_id: Mapped[str | None]
     source_grade: Mapped[str | None]
     source_score: Mapped[int | None]
     verdict: Mapped[Verdict]

@@ -9,6 +9,13 @@ revision = "0001"
 down_revision = None
 
 TEXT = sa.Text(collation="C")
+# No query filters on these columns, and their statistics would be most of the time of ANALYZE.
+COLUMNS_WITHOUT_STATISTICS = {
+    "places": "source_record_id name alternative_names street_address locality postcode "
+    "location component_scores content_digest updated_at",
+    "inspections": "date type grade score result",
+    "violations": "code description",
+}
 
 
 def upgrade() -> None:
@@ -140,18 +147,8 @@ def upgrade() -> None:
         sa.Column("has_violations", sa.Boolean(), nullable=False),
         sa.Column("content_digest", sa.LargeBinary(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["neighborhood_id"],
-            ["neighborhoods.id"],
-            name=op.f("fk_places_neighborhood_id"),
-            ondelete="SET NULL",
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
-    op.create_index(
-        "idx_places_location", "places", ["location"], unique=False, postgresql_using="gist"
-    )
-    op.create_index(op.f("ix_places_neighborhood_id"), "places", ["neighborhood_id"], unique=False)
     op.create_index(op.f("ix_places_partition_id"), "places", ["partition_id"], unique=False)
     op.create_table(
         "inspections",
@@ -177,6 +174,9 @@ def upgrade() -> None:
             "place_id", "inspection_position", "position", name=op.f("pk_violations")
         ),
     )
+    for table_name, column_names in COLUMNS_WITHOUT_STATISTICS.items():
+        for column_name in column_names.split():
+            op.execute(f"ALTER TABLE {table_name} ALTER {column_name} SET STATISTICS 0")
 
 
 def downgrade() -> None:

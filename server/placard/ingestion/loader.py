@@ -37,10 +37,11 @@ def load_partition(
             guards.check_rejected_share(totals, report)
             guards.check_shrinkage(totals, _fetch_stored_totals(connection, partition_id))
         _update_verdict_version(connection, partition_id)
-        _ensure_area(connection, area_id)
         _save_partition_load(connection, changes, totals, report, feed_version)
         if changes.change_count:
             refresh_derived_data(connection, changes)
+        # Last, because it locks a row that the area's other partitions need too.
+        _ensure_area(connection, area_id)
     return changes
 
 

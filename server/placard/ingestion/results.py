@@ -19,8 +19,6 @@ class SourceResult:
     source_id: str
     loads: list[PlaceChanges] = field(default_factory=list)
     failures: list[PartitionFailure] = field(default_factory=list)
-    skipped_count: int = 0
-    """Partitions whose feed had not changed since their last load."""
     absent_count: int = 0
     """Partitions without a file in the input directory."""
     report: ParseReport = field(default_factory=ParseReport)
