@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable
 
-from sqlalchemy import Connection, func, select, update
+from sqlalchemy import Connection, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from placard.areas.catalog import AREAS_BY_ID
@@ -12,6 +12,7 @@ from placard.ingestion import guards
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.derived import refresh_derived_data
 from placard.ingestion.guards import FeedTotals
+from placard.ingestion.locking import lock_partition
 from placard.ingestion.records import ParseReport, PlaceRecord
 from placard.ingestion.synchronizer import PartitionSynchronizer
 from placard.models import Area, PartitionLoad, Place
@@ -29,6 +30,9 @@ def load_partition(
 ) -> PlaceChanges:
     """Replace the partition's places with `records` in one transaction, or raise FeedError."""
     with connection.begin():
+        lock_partition(connection, partition_id)
+        # JIT compilation of the spatial statements takes longer than running them.
+        connection.execute(text("SET LOCAL jit = off"))
         synchronizer = PartitionSynchronizer(connection, partition_id, AREAS_BY_ID[area_id], report)
         changes = synchronizer.apply_records(records)
         totals = synchronizer.totals

@@ -1,4 +1,4 @@
-"""The advisory lock that allows one job per source across all processes."""
+"""The advisory locks that allow one job per source across all processes."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -13,7 +13,7 @@ class SourceLockedError(Exception):
 
 @contextmanager
 def lock_source(engine: Engine, source_id: str) -> Iterator[Connection]:
-    """Yield the connection that holds the lock, so that no load can outlive its lock."""
+    """Yield the connection that holds the lock, or raise SourceLockedError."""
     key = func.hashtextextended(f"placard.ingestion.{source_id}", 0)
     with engine.connect() as connection:
         with connection.begin():
@@ -25,3 +25,9 @@ def lock_source(engine: Engine, source_id: str) -> Iterator[Connection]:
             if not connection.invalidated:
                 connection.rollback()
                 connection.execute(select(func.pg_advisory_unlock(key)))
+
+
+def lock_partition(connection: Connection, partition_id: str) -> None:
+    """Keep loads of a partition serial, even if the connection with the source's lock is lost."""
+    key = func.hashtextextended(f"placard.partition.{partition_id}", 0)
+    connection.execute(select(func.pg_advisory_xact_lock(key)))

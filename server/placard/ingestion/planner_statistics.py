@@ -7,6 +7,8 @@ from placard.models import Base
 # Autovacuum's default thresholds.
 MIN_CHANGE_COUNT = 50
 MIN_CHANGED_SHARE = 0.1
+# A sample of 7,500 rows a table, a quarter of the default, is enough for the API's plans.
+STATISTICS_TARGET = 25
 
 
 def analyze_tables(connection: Connection, change_count: int) -> None:
@@ -15,4 +17,5 @@ def analyze_tables(connection: Connection, change_count: int) -> None:
         text("SELECT reltuples FROM pg_class WHERE oid = 'places'::regclass")
     ).scalar_one()
     if change_count > MIN_CHANGE_COUNT + MIN_CHANGED_SHARE * analyzed_count:
+        connection.execute(text(f"SET LOCAL default_statistics_target = {STATISTICS_TARGET}"))
         connection.execute(text(f"ANALYZE (SKIP_LOCKED) {', '.join(Base.metadata.tables)}"))

@@ -12,7 +12,7 @@ from tests.support.places import create_place_record
 
 SCHEDULED = IngestOptions(skip_unchanged=True)
 SELECT_LOCK_HOLDERS = text("""
-    SELECT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database
+    SELECT DISTINCT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database
     WHERE locktype = 'advisory' AND datname = current_database()
 """)
 
@@ -152,7 +152,7 @@ class TestLock:
         interrupted.records = generate_records()
 
         with pytest.raises(OperationalError):
-            ingest_feeds(engine, interrupted, FakeFeed("fsa-2"))
+            ingest_feeds(engine, interrupted)
 
         assert fetch_places(engine) == {}
 
