@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useState } from 'react';
+import {
+  useAnimatedReaction,
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { CompassSensorProps } from '../../services/device/scanTypes';
+import { smoothHeading } from './heading';
+
+const MAX_ACCURACY_DEGREES = 30;
+// Core Location signals a missing or uncalibrated compass only by delivering nothing.
+const FIRST_HEADING_TIMEOUT_MS = 4000;
+
+export interface Compass {
+  /** The camera's smoothed direction from true north. Null while the sensor is stopped or has delivered nothing. */
+  heading: SharedValue<number | null>;
+  /** The sensor timed out. A later heading resets this. */
+  isUnavailable: boolean;
+  isInaccurate: boolean;
+  sensorProps: CompassSensorProps;
+}
+
+/** Filters the readings of a `CompassSensor`, which the caller mounts with `sensorProps` while `isEnabled`. */
+export function useCompass(
+  isEnabled: boolean,
+  declinationDegrees: number,
+): Compass {
+  const magneticHeading = useSharedValue<number | null>(null);
+  const heading = useSharedValue<number | null>(null);
+  const [hasHeading, setHasHeading] = useState(false);
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const [isInaccurate, setIsInaccurate] = useState(false);
+
+  // Filters per frame, not per reading: iOS delivers no readings while the phone is still.
+  const filterHeading = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const reading = magneticHeading.get();
+      if (reading !== null) {
+        const target = reading + declinationDegrees;
+        const current = heading.get() ?? target;
+        heading.set(
+          smoothHeading(current, target, timeSincePreviousFrame ?? 0),
+        );
+      }
+    },
+    [magneticHeading, heading, declinationDegrees],
+  );
+  const frameCallback = useFrameCallback(filterHeading, false);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    frameCallback.setActive(true);
+    return () => {
+      frameCallback.setActive(false);
+      magneticHeading.set(null);
+      heading.set(null);
+    };
+  }, [isEnabled, frameCallback, magneticHeading, heading]);
+
+  useAnimatedReaction(
+    () => magneticHeading.get() !== null,
+    (hasReading, hadReading) => {
+      if (hasReading !== hadReading) {
+        scheduleOnRN(setHasHeading, hasReading);
+      }
+    },
+  );
+
+  useEffect(() => {
+    if (hasHeading) {
+      setIsUnavailable(false);
+    } else if (isEnabled) {
+      const timer = setTimeout(
+        () => setIsUnavailable(true),
+        FIRST_HEADING_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [hasHeading, isEnabled]);
+
+  const onAccuracy = useCallback(
+    (accuracyDegrees: number) =>
+      setIsInaccurate(accuracyDegrees > MAX_ACCURACY_DEGREES),
+    [],
+  );
+
+  return {
+    heading,
+    isUnavailable,
+    isInaccurate,
+    sensorProps: { magneticHeading, onAccuracy },
+  };
+}
