@@ -49,7 +49,13 @@ function Building({ index }: { index: number }) {
         fill={AWNING_COLORS[index % AWNING_COLORS.length]}
       />
       <Rect x={12} y={AWNING_TOP + 32} width={98} height={84} fill="#C4A66E" />
-      <Rect x={120} y={AWNING_TOP + 32} width={38} height={103} fill="#3B2F28" />
+      <Rect
+        x={120}
+        y={AWNING_TOP + 32}
+        width={38}
+        height={103}
+        fill="#3B2F28"
+      />
     </G>
   );
 }
