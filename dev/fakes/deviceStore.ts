@@ -15,6 +15,11 @@ export interface DeviceState {
   /** The answer to the system prompt while the permission is `requestable`. */
   locationPromptResult: PermissionResult;
   cameraPromptResult: PermissionResult;
+  hasCamera: boolean;
+  hasCompass: boolean;
+  /** Where the camera points, clockwise from true north. */
+  headingDegrees: number;
+  compassAccuracyDegrees: number;
   isOnline: boolean;
   isForeground: boolean;
   isStorageWritable: boolean;
@@ -38,6 +43,10 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   cameraPermission: 'requestable',
   locationPromptResult: 'granted',
   cameraPromptResult: 'granted',
+  hasCamera: true,
+  hasCompass: true,
+  headingDegrees: 0,
+  compassAccuracyDegrees: 10,
   isOnline: true,
   isForeground: true,
   isStorageWritable: true,

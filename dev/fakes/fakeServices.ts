@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '../../src/services/device/types';
 import type { DeviceOutput, DeviceStore } from './deviceStore';
+import { createFakeScanServices } from './fakeScanServices';
 
 export function createFakeServices(device: DeviceStore): DeviceServices {
   const database = createAsyncStorage('placard');
@@ -63,6 +64,7 @@ export function createFakeServices(device: DeviceStore): DeviceServices {
         await database.setItem(key, value);
       },
     },
+    ...createFakeScanServices(device),
     triggerHaptic: () => recordOutput('haptic', 'light'),
     hideSplash: () => Promise.resolve(),
     shareMessage: message => recordOutput('share', message),

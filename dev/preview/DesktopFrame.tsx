@@ -78,6 +78,15 @@ export function DesktopFrame() {
           stateKey="cameraPermission"
           options={CAMERA_RESULTS}
         />
+        <h2>Scan (drag the street to turn)</h2>
+        <NumberControl label="Heading (°)" stateKey="headingDegrees" step={5} />
+        <NumberControl
+          label="Compass accuracy (°)"
+          stateKey="compassAccuracyDegrees"
+          step={5}
+        />
+        <CheckboxControl label="Has camera" stateKey="hasCamera" />
+        <CheckboxControl label="Has compass" stateKey="hasCompass" />
         <h2>Device</h2>
         <CheckboxControl label="Online" stateKey="isOnline" />
         <CheckboxControl

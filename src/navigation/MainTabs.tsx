@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PillTabBar } from './PillTabBar';
 import type { TabParamList } from './types';
@@ -15,6 +16,7 @@ export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Scan" component={ScanScreen} />
     </Tab.Navigator>
   );
 }

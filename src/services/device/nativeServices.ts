@@ -1,9 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 
+import { NativeCameraPreview } from './NativeCameraPreview';
+import { AndroidCompassSensor, IosCompassSensor } from './nativeCompass';
 import { createNativeLocation } from './nativeLocation';
 import { nativePermissions } from './nativePermissions';
 import type { DeviceServices } from './types';
@@ -32,6 +34,9 @@ export function createNativeServices(): DeviceServices {
     },
     // The native projects exclude this database's directory from backups.
     storage: createAsyncStorage('placard'),
+    CameraPreview: NativeCameraPreview,
+    CompassSensor:
+      Platform.OS === 'ios' ? IosCompassSensor : AndroidCompassSensor,
     triggerHaptic: () => trigger('impactLight'),
     hideSplash: () => BootSplash.hide({ fade: true }),
     async shareMessage(message) {

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../utils/geo';
+import type { ScanServices } from './scanTypes';
 
 export type Unsubscribe = () => void;
 
@@ -39,7 +40,7 @@ export interface KeyValueStorage {
 }
 
 /** Everything that the app takes from the device. The entry point passes an implementation to `App`. */
-export interface DeviceServices {
+export interface DeviceServices extends ScanServices {
   location: LocationService;
   permissions: PermissionsService;
   /** True while the device has a network connection. */
