@@ -8,7 +8,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Coordinates } from '../utils/geo';
 
 export type TabParamList = {
-  Search: undefined;
+  /** `shouldFocus` opens the keyboard on an empty search field. */
+  Search: { shouldFocus?: boolean } | undefined;
   Map:
     { focusPlace?: Coordinates & { id: string }; areaId?: string } | undefined;
   Scan: undefined;

@@ -8,7 +8,9 @@ import type {
 export const queryKeys = {
   areas: () => ['areas'] as const,
   place: (placeId: string) => ['place', placeId] as const,
-  placeSearch: (parameters: SearchParameters | null) =>
+  /** The prefix of every key whose data is a list, or pages of lists, of places. */
+  placeLists: () => ['places'] as const,
+  placeSearch: (parameters: SearchParameters | NearbyParameters | null) =>
     ['places', 'search', parameters] as const,
   placesInBounds: (parameters: BoundsParameters | null) =>
     ['places', 'bounds', parameters] as const,
