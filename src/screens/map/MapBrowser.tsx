@@ -1,0 +1,174 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { useDeviceServices } from '../../contexts/ServicesContext';
+import { usePermission } from '../../hooks/usePermission';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '../../hooks/useTabBarInset';
+import type { BoundingBox } from '../../services/api/types';
+import { VERDICTS } from '../../utils/labels';
+import { AreaChoices } from './AreaChoices';
+import { MapActions } from './MapActions';
+import { getAreaStartBounds, getFittedBounds } from './mapRegions';
+import { MapSearch } from './MapSearch';
+import { MapStatusBanner } from './MapStatusBanner';
+import { NeighborhoodsSheet } from './NeighborhoodsSheet';
+import { PlaceListSheet } from './PlaceListSheet';
+import { PlacePreviewCard } from './PlacePreviewCard';
+import { createPins, getStackId } from './placeStacks';
+import { useAndroidBack } from './useAndroidBack';
+import type { LocateAction } from './useLocateAction';
+import { useMapPlaces } from './useMapPlaces';
+import { useSelectableStacks, type MapSelection } from './useSelectableStacks';
+import type { VerdictFilter } from './verdictFilter';
+import { VerdictFilterBar } from './VerdictFilterBar';
+
+/** The search field and the filter bar at the default text size. */
+const TOP_CONTROLS_HEIGHT = 104;
+/** The strip above the tab bar that stays free for the platform's logo and legal link. */
+const LEGAL_LABEL_HEIGHT = 30;
+
+type SheetName = 'areas' | 'neighborhoods' | 'placesInView' | 'stack';
+
+interface MapBrowserProps {
+  targetBounds: BoundingBox;
+  viewBounds: BoundingBox;
+  selection: MapSelection | null;
+  locateAction: LocateAction;
+  onBoundsChange(bounds: BoundingBox): void;
+  onShowBounds(bounds: BoundingBox): void;
+  onSelectionChange(selection: MapSelection | null): void;
+  onOpenPlace(placeId: string): void;
+}
+
+export function MapBrowser({
+  targetBounds,
+  viewBounds,
+  selection,
+  locateAction,
+  onBoundsChange,
+  onShowBounds,
+  onSelectionChange,
+  onOpenPlace,
+}: MapBrowserProps) {
+  const { MapView } = useDeviceServices();
+  const insets = useSafeAreaInsets();
+  const tabBarTop = useTabBarOffset() + TAB_BAR_HEIGHT;
+  const isLocationGranted = usePermission('location').status === 'granted';
+  const [filter, setFilter] = useState<VerdictFilter>(VERDICTS);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { places, placesInView, areaInView, status, retry } = useMapPlaces(
+    viewBounds,
+    filter,
+  );
+  const { stacks, selected } = useSelectableStacks(places, selection);
+  const pins = useMemo(() => createPins(stacks), [stacks]);
+
+  // Read through a ref, so that a new response does not render every memoized marker again.
+  const stacksRef = useRef(stacks);
+  useLayoutEffect(() => {
+    stacksRef.current = stacks;
+  }, [stacks]);
+  const selectPin = useCallback(
+    (pinId: string) => {
+      const stack = stacksRef.current.get(pinId);
+      onSelectionChange(stack ? { stack } : null);
+    },
+    [onSelectionChange],
+  );
+  const clearSelection = useCallback(
+    () => onSelectionChange(null),
+    [onSelectionChange],
+  );
+  useAndroidBack(selected !== null, clearSelection);
+
+  const closeSheet = () => setOpenSheet(null);
+  function changeFilter(nextFilter: VerdictFilter): void {
+    clearSelection();
+    setFilter(nextFilter);
+  }
+  function showBounds(bounds: BoundingBox): void {
+    closeSheet();
+    onShowBounds(bounds);
+  }
+
+  return (
+    <View className="flex-1 bg-background">
+      <MapView
+        targetBounds={targetBounds}
+        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: tabBarTop }}
+        pins={pins}
+        selectedPinId={selected && getStackId(selected.featuredPlace)}
+        showsUserPosition={isLocationGranted}
+        onBoundsChange={onBoundsChange}
+        onPinPress={selectPin}
+        onBackgroundPress={clearSelection}
+      />
+      <MapSearch
+        areaId={areaInView?.id}
+        onSelectResult={result => showBounds(getFittedBounds(result.bbox))}
+      >
+        <VerdictFilterBar filter={filter} onChange={changeFilter} />
+        <MapStatusBanner
+          status={status}
+          onRetry={retry}
+          onClearFilter={() => changeFilter(VERDICTS)}
+          onChooseArea={() => setOpenSheet('areas')}
+        />
+        <View
+          pointerEvents="box-none"
+          className="flex-1 justify-end gap-2 px-5"
+          style={{ paddingBottom: tabBarTop + LEGAL_LABEL_HEIGHT }}
+        >
+          <MapActions
+            locateAction={locateAction}
+            onOpenNeighborhoods={() => setOpenSheet('neighborhoods')}
+            onOpenList={() => setOpenSheet('placesInView')}
+          />
+          {selected && (
+            <PlacePreviewCard
+              {...selected}
+              onOpenPlace={onOpenPlace}
+              onOpenStack={() => setOpenSheet('stack')}
+            />
+          )}
+        </View>
+      </MapSearch>
+
+      <BottomSheet
+        title="Choose an area"
+        isOpen={openSheet === 'areas'}
+        onClose={closeSheet}
+      >
+        <ScrollView>
+          <AreaChoices
+            onSelectArea={area => showBounds(getAreaStartBounds(area))}
+          />
+        </ScrollView>
+      </BottomSheet>
+      <NeighborhoodsSheet
+        isOpen={openSheet === 'neighborhoods'}
+        areaInView={areaInView}
+        onClose={closeSheet}
+        onSelect={({ bbox }) => showBounds(getFittedBounds(bbox))}
+      />
+      <PlaceListSheet
+        isOpen={openSheet === 'placesInView'}
+        title="Places in view"
+        places={placesInView}
+        status={status}
+        onClose={closeSheet}
+        onOpenPlace={onOpenPlace}
+      />
+      <PlaceListSheet
+        isOpen={openSheet === 'stack'}
+        title="Places at this spot"
+        places={selected?.stack ?? []}
+        status="complete"
+        onClose={closeSheet}
+        onOpenPlace={onOpenPlace}
+      />
+    </View>
+  );
+}

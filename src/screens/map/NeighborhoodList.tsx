@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import Layers from 'lucide-react-native/icons/layers';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { FilterPill } from '../../components/FilterPill';
+import { SearchField } from '../../components/SearchField';
+import { RequestErrorView, StateView } from '../../components/StateView';
+import { Typography } from '../../components/Typography';
+import { useNeighborhoodsQuery } from '../../hooks/useNeighborhoodsQuery';
+import type { Area, Neighborhood } from '../../services/api/types';
+import {
+  filterNeighborhoods,
+  sortNeighborhoods,
+  type NeighborhoodOrder,
+} from './neighborhoodRanking';
+import { NeighborhoodRow, NeighborhoodRowSkeletons } from './NeighborhoodRow';
+
+const ORDER_OPTIONS: { value: NeighborhoodOrder; label: string }[] = [
+  { value: 'name', label: 'A to Z' },
+  { value: 'cleanest', label: 'Cleanest first' },
+];
+// By default FlashList follows the first visible row to its new index after sorting or filtering.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface NeighborhoodListProps {
+  area: Area;
+  onSelect(neighborhood: Neighborhood): void;
+  onChooseArea(): void;
+}
+
+export function NeighborhoodList({
+  area,
+  onSelect,
+  onChooseArea,
+}: NeighborhoodListProps) {
+  const { data, error, refetch } = useNeighborhoodsQuery(area.id);
+  const [text, setText] = useState('');
+  const [order, setOrder] = useState<NeighborhoodOrder>('name');
+  const sortedNeighborhoods = useMemo(
+    () => sortNeighborhoods(data ?? [], order),
+    [data, order],
+  );
+  const neighborhoods = useMemo(
+    () => filterNeighborhoods(sortedNeighborhoods, text),
+    [sortedNeighborhoods, text],
+  );
+
+  function renderEmptyState() {
+    if (!data) {
+      return error ? (
+        <RequestErrorView error={error} onRetry={refetch} />
+      ) : (
+        <NeighborhoodRowSkeletons />
+      );
+    }
+    if (data.length === 0) {
+      return (
+        <StateView
+          icon={Layers}
+          title="No neighborhoods yet"
+          message={`You can still browse ${area.name} on the map.`}
+          action={{ label: 'Choose another area', onPress: onChooseArea }}
+        />
+      );
+    }
+    return (
+      <StateView
+        icon={SearchX}
+        title="No match"
+        message={`No neighborhood in ${area.name} has that name.`}
+        action={{ label: 'Clear filter', onPress: () => setText('') }}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="gap-2 px-5">
+        <SearchField
+          label="Filter neighborhoods"
+          value={text}
+          onChangeText={setText}
+        />
+        <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+          {ORDER_OPTIONS.map(({ value, label }) => (
+            <FilterPill
+              key={value}
+              role="radio"
+              label={label}
+              isSelected={order === value}
+              onPress={() => setOrder(value)}
+            />
+          ))}
+        </View>
+      </View>
+      <FlashList
+        // A new order starts at the top.
+        key={order}
+        data={neighborhoods}
+        keyExtractor={neighborhood => neighborhood.id}
+        renderItem={({ item }) => (
+          <NeighborhoodRow neighborhood={item} onPress={onSelect} />
+        )}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          order === 'cleanest' && neighborhoods.length > 0 ? (
+            <Typography
+              variant="footnote"
+              color="textMuted"
+              className="px-5 pt-1.5"
+            >
+              Neighborhoods with fewer rated places rank lower.
+            </Typography>
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={
+          neighborhoods.length > 0 ? (
+            <Typography
+              variant="footnote"
+              color="textMuted"
+              className="px-5 py-4"
+            >
+              {area.boundaryAttribution}
+            </Typography>
+          ) : null
+        }
+      />
+    </View>
+  );
+}

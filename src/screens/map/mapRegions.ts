@@ -1,0 +1,71 @@
+import type { Area, BoundingBox } from '../../services/api/types';
+import {
+  createBoundsAround,
+  expandBounds,
+  getBoundsCenter,
+  intersectsBounds,
+} from '../../utils/bounds';
+import {
+  containsPoint,
+  findAreaContaining,
+  getDistanceMeters,
+  type Coordinates,
+} from '../../utils/geo';
+import type { LocatedPlace } from './placeStacks';
+
+const STREET_SPAN_METERS = 350;
+const CITY_CENTER_SPAN_METERS = 900;
+const FIT_MARGIN_RATIO = 0.05;
+
+export function getStreetBounds(point: Coordinates): BoundingBox {
+  return createBoundsAround(point, STREET_SPAN_METERS);
+}
+
+/** Returns the area's city center: most of a county's own bounds have no places. */
+export function getAreaStartBounds(area: Area): BoundingBox {
+  return createBoundsAround(area.center, CITY_CENTER_SPAN_METERS);
+}
+
+/** Returns the view for a neighborhood or a geocoding result, which may be a single point. */
+export function getFittedBounds(bbox: BoundingBox): BoundingBox {
+  return expandBounds(bbox, FIT_MARGIN_RATIO, STREET_SPAN_METERS);
+}
+
+function sortByDistance<Item>(
+  items: Item[],
+  origin: Coordinates,
+  getPoint: (item: Item) => Coordinates,
+): Item[] {
+  return items
+    .map(item => ({
+      item,
+      distance: getDistanceMeters(origin, getPoint(item)),
+    }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ item }) => item);
+}
+
+/** Returns the area under the center of `view`, or else the nearest one that is partly visible. */
+export function findAreaInView(
+  areas: readonly Area[],
+  view: BoundingBox,
+): Area | undefined {
+  const center = getBoundsCenter(view);
+  const visibleAreas = areas.filter(area => intersectsBounds(area.bbox, view));
+  return (
+    findAreaContaining(visibleAreas, center) ??
+    sortByDistance(visibleAreas, center, area => area.center)[0]
+  );
+}
+
+/** Returns the places inside `view`, nearest to its center first. */
+export function listPlacesInView(
+  places: readonly LocatedPlace[],
+  view: BoundingBox,
+): LocatedPlace[] {
+  return sortByDistance(
+    places.filter(place => containsPoint(view, place)),
+    getBoundsCenter(view),
+    place => place,
+  );
+}
