@@ -11,6 +11,7 @@ import {
   type Coordinates,
 } from '../../src/utils/geo';
 import { FIXTURE_AREAS } from './areas';
+import { geocodeNeighborhoods, listNeighborhoods } from './neighborhoods';
 
 const MAX_PLACES_IN_BOUNDS = 300;
 const DEFAULT_LIMIT = 20;
@@ -122,6 +123,15 @@ const ROUTES: [RegExp, (context: RouteContext) => FixtureResponse][] = [
   ],
   [/^\/places\/([^/]+)$/, getPlace],
   [/^\/areas$/, () => createSuccessResponse(FIXTURE_AREAS)],
+  [
+    /^\/areas\/([^/]+)\/neighborhoods$/,
+    ({ id }) => createSuccessResponse(listNeighborhoods(id)),
+  ],
+  [
+    /^\/geocode$/,
+    ({ query }) =>
+      createSuccessResponse(geocodeNeighborhoods(query.get('q') ?? '')),
+  ],
   [/^\/events$/, () => ({ status: 204 })],
   [
     /^\/health$/,

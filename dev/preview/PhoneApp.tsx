@@ -9,12 +9,13 @@ import { version } from '../../package.json';
 import { App } from '../../src/App';
 import type { AppConfig } from '../../src/config';
 import { createFakeServices } from '../fakes/fakeServices';
+import { PreviewMapView } from './map/PreviewMapView';
 import { getPreviewDevice } from './previewDevice';
 
 const SAFE_AREA_INSETS = { top: 52, right: 0, bottom: 34, left: 0 };
 
 const device = getPreviewDevice();
-const services = createFakeServices(device);
+const services = { ...createFakeServices(device), MapView: PreviewMapView };
 const config: AppConfig = {
   // Vite proxies /api to PLACARD_API_URL.
   apiBaseUrl: '/api',

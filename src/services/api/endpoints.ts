@@ -5,8 +5,11 @@ import type {
   Area,
   BoundsParameters,
   EventCreate,
+  GeocodeParameters,
+  GeocodeResultList,
   NearbyParameters,
   NearbyPlaceList,
+  Neighborhood,
   PlaceDetail,
   PlaceList,
   SearchParameters,
@@ -21,7 +24,8 @@ const PLACE_SHAPE = z.object({
   verdict: z.string(),
   inspections: z.array(z.unknown()),
 });
-const AREA_LIST_SHAPE = z.array(z.object({ id: z.string() }));
+const ID_LIST_SHAPE = z.array(z.object({ id: z.string() }));
+const GEOCODE_SHAPE = z.object({ results: z.array(z.unknown()) });
 
 export function searchPlaces(
   client: ApiClient,
@@ -78,7 +82,32 @@ export function listAreas(
   client: ApiClient,
   signal?: AbortSignal,
 ): Promise<Area[]> {
-  return client.request({ url: '/areas', signal, bodyShape: AREA_LIST_SHAPE });
+  return client.request({ url: '/areas', signal, bodyShape: ID_LIST_SHAPE });
+}
+
+export function listNeighborhoods(
+  client: ApiClient,
+  areaId: string,
+  signal?: AbortSignal,
+): Promise<Neighborhood[]> {
+  return client.request({
+    url: `/areas/${encodeURIComponent(areaId)}/neighborhoods`,
+    signal,
+    bodyShape: ID_LIST_SHAPE,
+  });
+}
+
+export function geocodeText(
+  client: ApiClient,
+  params: GeocodeParameters,
+  signal?: AbortSignal,
+): Promise<GeocodeResultList> {
+  return client.request({
+    url: '/geocode',
+    params,
+    signal,
+    bodyShape: GEOCODE_SHAPE,
+  });
 }
 
 export async function createEvent(

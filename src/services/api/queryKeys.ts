@@ -1,12 +1,16 @@
 import type { PermissionName } from '../device/types';
 import type {
   BoundsParameters,
+  GeocodeParameters,
   NearbyParameters,
   SearchParameters,
 } from './types';
 
 export const queryKeys = {
   areas: () => ['areas'] as const,
+  neighborhoods: (areaId: string) => ['neighborhoods', areaId] as const,
+  geocode: (parameters: GeocodeParameters | null) =>
+    ['geocode', parameters] as const,
   place: (placeId: string) => ['place', placeId] as const,
   /** The prefix of every key whose data is a list, or pages of lists, of places. */
   placeLists: () => ['places'] as const,

@@ -7,6 +7,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import { NativeCameraPreview } from './NativeCameraPreview';
 import { AndroidCompassSensor, IosCompassSensor } from './nativeCompass';
 import { createNativeLocation } from './nativeLocation';
+import { NativeMapView } from './NativeMapView';
 import { nativePermissions } from './nativePermissions';
 import type { DeviceServices } from './types';
 
@@ -34,9 +35,13 @@ export function createNativeServices(): DeviceServices {
     },
     // The native projects exclude this database's directory from backups.
     storage: createAsyncStorage('placard'),
+<<<<<<< Updated upstream
     CameraPreview: NativeCameraPreview,
     CompassSensor:
       Platform.OS === 'ios' ? IosCompassSensor : AndroidCompassSensor,
+=======
+    MapView: NativeMapView,
+>>>>>>> Stashed changes
     triggerHaptic: () => trigger('impactLight'),
     hideSplash: () => BootSplash.hide({ fade: true }),
     async shareMessage(message) {

@@ -1,5 +1,11 @@
+import type { ComponentType } from 'react';
+
 import type { Coordinates } from '../../utils/geo';
+<<<<<<< Updated upstream
 import type { ScanServices } from './scanTypes';
+=======
+import type { MapViewProps } from './mapView';
+>>>>>>> Stashed changes
 
 export type Unsubscribe = () => void;
 
@@ -48,6 +54,7 @@ export interface DeviceServices extends ScanServices {
   /** True while the app is in the foreground. */
   foreground: DeviceStateSource;
   storage: KeyValueStorage;
+  MapView: ComponentType<MapViewProps>;
   triggerHaptic(): void;
   hideSplash(): Promise<void>;
   shareMessage(message: string): Promise<void>;
