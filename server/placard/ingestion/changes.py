@@ -9,7 +9,7 @@ class PlaceChanges:
     area_id: str
     added_ids: list[str] = field(default_factory=list)
     changed_ids: list[str] = field(default_factory=list)
-    """Places updated in place. Columns that the loader does not write keep their values."""
+    """Places updated in place."""
     removed_ids: list[str] = field(default_factory=list)
     """Places already deleted from `places`."""
 

@@ -7,12 +7,13 @@ from typing import Any, cast
 
 import psycopg
 from psycopg.types.json import Jsonb
-from sqlalchemy import Connection, func, select, text
+from sqlalchemy import Connection, TextClause, func, select, text
 
 from placard.grading.rules import VERDICT_VERSION
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.content import PlaceContent
 from placard.ingestion.records import ComponentScoreRecord
+from placard.neighborhoods.assignment import FIND_NEIGHBORHOOD
 
 Row = tuple[Any, ...]
 ContentsById = Mapping[str, PlaceContent]
@@ -62,6 +63,19 @@ VIOLATION_COLUMN_TYPES = {
     "critical": "bool",
 }
 
+PLACE_COLUMNS = ", ".join(PLACE_COLUMN_TYPES)
+CREATE_STAGING_TABLE = text(
+    f"CREATE TEMPORARY TABLE staged AS SELECT {PLACE_COLUMNS} FROM places WITH NO DATA"
+)
+INSERT_STAGED_PLACES = text(f"""
+    INSERT INTO places ({PLACE_COLUMNS}, neighborhood_id)
+    SELECT *, {FIND_NEIGHBORHOOD} FROM staged AS place
+""")
+UPDATE_STAGED_PLACES = text(f"""
+    UPDATE places SET ({PLACE_COLUMNS}, neighborhood_id) = ROW(place.*, {FIND_NEIGHBORHOOD})
+    FROM staged AS place WHERE places.id = place.id
+""")
+
 
 @lru_cache(maxsize=1024)
 def _serialize_component_scores(scores: tuple[ComponentScoreRecord, ...]) -> Jsonb:
@@ -93,23 +107,14 @@ class PlaceWriter:
     def insert_places(self, contents: ContentsById) -> None:
         if not contents:
             return
-        self._copy_rows("places", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
+        self._write_places(INSERT_STAGED_PLACES, contents)
         self._insert_histories(contents)
         self.changes.added_ids.extend(contents)
 
     def update_places(self, contents: ContentsById) -> None:
         if not contents:
             return
-        columns = ", ".join(PLACE_COLUMN_TYPES)
-        assignments = ", ".join(f"{name} = staged.{name}" for name in PLACE_COLUMN_TYPES)
-        self._connection.execute(
-            text(f"CREATE TEMPORARY TABLE staged AS SELECT {columns} FROM places WITH NO DATA")
-        )
-        self._copy_rows("staged", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
-        self._connection.execute(
-            text(f"UPDATE places SET {assignments} FROM staged WHERE places.id = staged.id")
-        )
-        self._connection.execute(text("DROP TABLE staged"))
+        self._write_places(UPDATE_STAGED_PLACES, contents)
         self._delete_histories(list(contents))
         self._insert_histories(contents)
         self.changes.changed_ids.extend(contents)
@@ -122,6 +127,12 @@ class PlaceWriter:
             text("DELETE FROM places WHERE id = ANY(:ids)"), {"ids": place_ids}
         )
         self.changes.removed_ids.extend(place_ids)
+
+    def _write_places(self, statement: TextClause, contents: ContentsById) -> None:
+        self._connection.execute(CREATE_STAGING_TABLE)
+        self._copy_rows("staged", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
+        self._connection.execute(statement)
+        self._connection.execute(text("DROP TABLE staged"))
 
     def _insert_histories(self, contents: ContentsById) -> None:
         self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))

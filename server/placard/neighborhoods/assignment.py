@@ -9,15 +9,18 @@ from placard.ingestion.changes import PlaceChanges
 from placard.models import Neighborhood, Place
 from placard.neighborhoods.models import NeighborhoodCount
 
+# An expression on a row named `place`; the loader stores its value with each place that it writes.
 # min() makes the choice repeatable for a point on a shared edge or in an overlap.
-ASSIGN_PLACES = text("""
+FIND_NEIGHBORHOOD = """(
+    SELECT min(part.neighborhood_id)
+    FROM neighborhood_parts part
+    WHERE part.area_id = place.area_id
+        AND ST_Intersects(part.polygon, ST_Point(place.lng, place.lat, 4326))
+)"""
+ASSIGN_PLACES = text(f"""
     WITH located AS MATERIALIZED (
-        SELECT id, (
-            SELECT min(part.neighborhood_id)
-            FROM neighborhood_parts part
-            WHERE part.area_id = places.area_id AND ST_Intersects(part.polygon, places.location)
-        ) AS neighborhood_id
-        FROM places
+        SELECT id, {FIND_NEIGHBORHOOD} AS neighborhood_id
+        FROM places AS place
         WHERE id = ANY(:place_ids)
     )
     UPDATE places SET neighborhood_id = located.neighborhood_id
@@ -28,10 +31,9 @@ ASSIGN_PLACES = text("""
 
 
 def refresh_neighborhoods(connection: Connection, changes: PlaceChanges) -> None:
-    """Assign the added and changed places, and recount their partition."""
+    """Recount the partition in `changes`."""
     boundaries = select(Neighborhood.id).where(Neighborhood.area_id == changes.area_id)
     if connection.scalar(select(boundaries.exists())):
-        assign_places(connection, changes.added_ids + changes.changed_ids)
         count_verdicts(connection, [changes.partition_id])
 
 
