@@ -33,7 +33,13 @@ CHICAGO = Publisher(
     "chicago",
     "Chicago Department of Public Health",
     CHICAGO_RULES,
-    "Inspection results: City of Chicago. Summarized by Placard.",
+    # The city's terms of use prescribe the disclaimer's wording.
+    "Inspection results: City of Chicago. This site provides applications using data that has "
+    "been modified for use from its original source, www.cityofchicago.org, the official website "
+    "of the City of Chicago. The City of Chicago makes no claims as to the content, accuracy, "
+    "timeliness, or completeness of any of the data provided at this site. The data provided at "
+    "this site is subject to change at any time. It is understood that the data provided at this "
+    "site is being used at one’s own risk.",
     "https://data.cityofchicago.org/d/4ijn-s7e5",
 )
 LOS_ANGELES = Publisher(

@@ -89,6 +89,7 @@ LOS_ANGELES_RULES = GradingRules(
         "Each inspection starts at 100, and every violation takes points off.",
         "The county publishes results every three months, so the card in the window can be "
         "newer than the grade here.",
+        "Each violation is listed by the rule that was broken.",
         "Long Beach, Pasadena and Vernon run their own inspections and are not covered.",
     ),
 )
@@ -105,6 +106,16 @@ LAS_VEGAS_RULES = GradingRules(
             status=PlaceStatus.CLOSED_BY_AUTHORITY,
             note="The health district closed this place and has not published a reopening.",
         ),
+    }
+    # The district does not define these letters, but they are known and are not grades.
+    | {
+        letter: Assessment(
+            Verdict.UNRATED,
+            "No grade card",
+            letter,
+            note="The health district recorded a code for this place instead of a grade.",
+        )
+        for letter in "FNOPS"
     },
     scale=(
         ScaleStep("A", Verdict.CLEAN, "Usually up to 10 demerits."),
@@ -118,5 +129,6 @@ LAS_VEGAS_RULES = GradingRules(
         "Repeat violations can lower the letter too, so Placard follows the letter and not the "
         "demerits.",
         "Each bar and kitchen in a venue has its own permit and its own grade.",
+        "Each violation is listed by the rule that was broken.",
     ),
 )

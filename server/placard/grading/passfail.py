@@ -22,6 +22,8 @@ CHICAGO_RULES = GradingRules(
         "conditions or a fail.",
         "A fail does not always mean that the place was closed. Visits where the inspector "
         "could not get in do not change the result.",
+        "Each violation is listed by the rule that was broken, so “insects not present” means "
+        "that the rule on pests was not met.",
     ),
 )
 

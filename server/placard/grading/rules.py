@@ -73,7 +73,7 @@ NOT_GRADED = Assessment(
     Verdict.UNRATED,
     "No grade yet",
     NO_GRADE_BADGE,
-    note="The authority has not published a grade for this place.",
+    note="The authority’s records show no current grade for this place.",
 )
 UNRECOGNIZED = Assessment(
     Verdict.UNRATED,

@@ -43,5 +43,6 @@ KING_COUNTY_RULES = GradingRules(
         "The county averages critical violation points over up to four routine inspections, so "
         "the rating can differ from the latest visit.",
         "Educational visits are not scored and do not count.",
+        "Each violation is listed by the rule that was broken.",
     ),
 )

@@ -12,7 +12,7 @@ from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.source import FeedError
 
 # Appended to the input as a line. A file that ends inside a quoted field swallows it.
-END_MARKER = "\ue000"
+END_MARKER = "\0end of file"
 # A malformed row with more line breaks than this has swallowed other rows after a stray quote.
 MAX_MALFORMED_ROW_LINE_BREAKS = 6
 
@@ -52,10 +52,10 @@ def read_csv_lines(
         row_count = 0
         short_row_number = None
         for row in reader:
-            if len(row) == field_count and row[-1][-1:] != END_MARKER:
+            if len(row) == field_count and END_MARKER not in row[-1]:
                 row_count += 1
                 yield select_values(row)
-            elif row and row[-1].endswith(END_MARKER):
+            elif row and END_MARKER in row[-1]:
                 if row != [END_MARKER] or short_row_number == row_count:
                     raise FeedError(f"{file_name} is truncated: its last row is incomplete")
             elif any(map(str.strip, row)):

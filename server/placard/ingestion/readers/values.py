@@ -19,6 +19,12 @@ def clean_text(text: str) -> str:
     return collapse_whitespace(text.replace("\0", ""))
 
 
+@lru_cache(maxsize=1024)
+def clean_label(text: str) -> str:
+    """`clean_text` for a column with few distinct values, which then share one string each."""
+    return clean_text(text)
+
+
 def parse_required_text(text: str, field_name: str) -> str:
     if value := clean_text(text):
         return value

@@ -1,7 +1,7 @@
 """Grouping for feeds that repeat the place and the visit on one row per violation."""
 
 from collections import defaultdict
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Collection, Iterable
 from dataclasses import dataclass
 from functools import cache
 from typing import Generic, NamedTuple, TypeVar
@@ -52,7 +52,6 @@ def group_violation_rows(
     get_violation = cache(parse_violation)
     groups_by_key: defaultdict[str, list[VisitGroup[VisitT]]] = defaultdict(list)
     violations_by_visit_values: dict[Row, list[ViolationRecord]] = {}
-    shared_place_values: dict[Row, Row] = {}
     for row in rows:
         visit_values = row[:violation_start]
         violations = violations_by_visit_values.get(visit_values)
@@ -64,16 +63,19 @@ def group_violation_rows(
                 rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
                 continue
             violations = violations_by_visit_values[visit_values] = []
-            place_values = row[place_start:]
-            place_values = shared_place_values.setdefault(place_values, place_values)
-            groups_by_key[key].append(VisitGroup(visit, place_values, violations))
+            groups, place_values = groups_by_key[key], row[place_start:]
+            if groups and groups[-1].place_values == place_values:
+                place_values = groups[-1].place_values
+            groups.append(VisitGroup(visit, place_values, violations))
         if violation := get_violation(*row[violation_start:place_start]):
             violations.append(violation)
     return groups_by_key
 
 
-def sort_violations(violations: Iterable[ViolationRecord]) -> tuple[ViolationRecord, ...]:
+def sort_violations(violations: Collection[ViolationRecord]) -> tuple[ViolationRecord, ...]:
     """Put critical violations first, in an order that does not depend on the file's."""
+    if len(violations) < 2:
+        return tuple(violations)
     return tuple(sorted(violations, key=_get_violation_order))
 
 

@@ -70,8 +70,11 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
 
 def _select_active_rows(rows: Iterable[Row], report: ParseReport) -> Iterator[Row]:
     for row in rows:
-        status = row[-1].strip().title()
-        if look_up_value(IS_ACTIVE_BY_STATUS, status, False, "licstatus", report):
+        is_active = IS_ACTIVE_BY_STATUS.get(row[-1])
+        if is_active is None:
+            status = row[-1].strip().title()
+            is_active = look_up_value(IS_ACTIVE_BY_STATUS, status, False, "licstatus", report)
+        if is_active:
             yield row
 
 

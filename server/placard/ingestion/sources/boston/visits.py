@@ -3,12 +3,13 @@
 import re
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from placard.grading.passfail import BOSTON_RULES
-from placard.ingestion.readers.values import clean_text, parse_required_text
+from placard.ingestion.readers.values import clean_label, clean_text, parse_required_text
 from placard.ingestion.readers.violation_rows import VisitGroup, sort_violations
 from placard.ingestion.records import InspectionRecord, ViolationRecord
 
@@ -38,16 +39,18 @@ class Visit(NamedTuple):
 
 def parse_visit(timestamp_text: str, code: str) -> Visit | None:
     """Return None for a row that is not a visit: an undated one, or one with an ignored code."""
-    if not timestamp_text.strip() or code.strip().casefold() in IGNORED_CODES:
+    timestamp_text = timestamp_text.strip()
+    if not timestamp_text or code.strip().casefold() in IGNORED_CODES:
         return None
-    code = parse_required_text(code, "result")
     try:
-        timestamp = datetime.fromisoformat(timestamp_text.strip())
-        # Older files have local times without an offset.
-        timestamp = timestamp.replace(tzinfo=timestamp.tzinfo or TIME_ZONE).astimezone(TIME_ZONE)
+        timestamp = datetime.fromisoformat(timestamp_text)
+        if timestamp.tzinfo is None:
+            # Older files have local times without an offset.
+            timestamp = timestamp.replace(tzinfo=TIME_ZONE)
+        timestamp = timestamp.astimezone(TIME_ZONE)
     except (OverflowError, ValueError):
         raise ValueError("invalid date") from None
-    return Visit(timestamp, _get_severity(code), code)
+    return Visit(timestamp, _get_severity(code), clean_label(code))
 
 
 def parse_violation(code: str, level: str, title: str, status: str) -> ViolationRecord | None:
@@ -78,7 +81,7 @@ def create_inspections(groups: Iterable[VisitGroup[Visit | None]]) -> tuple[Insp
 def _create_inspection(entries: Sequence[tuple[Visit, list[ViolationRecord]]]) -> InspectionRecord:
     worst_visit, _ = entries[0]
     violations = sort_violations(
-        violation for _, visit_violations in entries for violation in visit_violations
+        [violation for _, visit_violations in entries for violation in visit_violations]
     )
     is_out_of_business = worst_visit.severity == OUT_OF_BUSINESS_SEVERITY
     return InspectionRecord(
@@ -91,8 +94,10 @@ def _create_inspection(entries: Sequence[tuple[Visit, list[ViolationRecord]]]) -
     )
 
 
+@lru_cache(maxsize=256)
 def _get_severity(code: str) -> int:
     """Rank a pass below an unknown code, and that below the scale's failure and closure steps."""
+    code = parse_required_text(code, "result")
     if code.casefold() in OUT_OF_BUSINESS_CODES:
         return OUT_OF_BUSINESS_SEVERITY
     step_index = BOSTON_RULES.assess_grade(code, None).scale_step_index

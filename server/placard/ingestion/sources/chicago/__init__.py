@@ -40,7 +40,7 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     rejected_rows = RejectedRows(INSPECTIONS_FILE_NAME, report)
     all_visits = read_visits(directory / INSPECTIONS_FILE_NAME, rejected_rows)
     for identity, visits in merge_licenses(all_visits).items():
-        current = next((visit for visit in visits if visit.inspection.grade), None)
+        current = _select_current_visit(visits)
         if _is_defunct(visits, current):
             continue
         name = get_display_name(visits[0].premises)
@@ -50,24 +50,41 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
         business_type = _select_business_type(visits, name, report)
         if business_type is BusinessType.NON_PUBLIC:
             continue
-        if current and current.inspection.grade not in CHICAGO_RULES.grades:
-            report.add_unknown_value("results", str(current.inspection.grade))
         license_numbers = {visit.license_number for visit in visits} - {NO_LICENSE}
         record_id = create_record_id(identity, license_numbers)
         place = _create_place(record_id, name, business_type, visits, current)
         yield rejected_rows.withhold_uncertain_grade(place, identity, *map(str, license_numbers))
 
 
+def _select_current_visit(visits: Sequence[Visit]) -> Visit | None:
+    """Return the latest outcome. Of several licenses inspected that day, the worst one counts.
+
+    Otherwise the pass of a liquor license could hide the failure of the kitchen's.
+    """
+    latest_by_license: dict[int, Visit] = {}
+    for visit in visits:
+        if any(visit.date < latest.date for latest in latest_by_license.values()):
+            break
+        if visit.inspection.grade:
+            latest_by_license.setdefault(visit.license_number, visit)
+    return max(latest_by_license.values(), key=_get_severity, default=None)
+
+
+def _get_severity(visit: Visit) -> float:
+    """Rank an unknown outcome above a pass with conditions and below a failure."""
+    step_index = CHICAGO_RULES.assess_grade(visit.inspection.grade, None).scale_step_index
+    return 1.5 if step_index is None else step_index
+
+
 def _is_defunct(visits: Sequence[Visit], current: Visit | None) -> bool:
     endings = [visit for visit in visits if visit.inspection.result in DEFUNCT_RESULTS]
     if not endings:
         return False
-    if current is None or endings[0].inspection.date > current.inspection.date:
+    if current is None or endings[0].date > current.date:
         return True
     # On a change of owner, one visit ends the old license and inspects under the new one.
     return any(
-        ending.inspection.date == current.inspection.date
-        and ending.license_number == current.license_number
+        ending.date == current.date and ending.license_number == current.license_number
         for ending in endings
     )
 
@@ -85,6 +102,7 @@ def _create_place(
     current: Visit | None,
 ) -> PlaceRecord:
     premises = visits[0].premises
+    history = sorted(visits, key=lambda visit: (visit.date, visit is current), reverse=True)
     return PlaceRecord(
         source_record_id=record_id,
         name=name,
@@ -96,9 +114,9 @@ def _create_place(
         alternative_names=select_alternative_names(name, premises.dba_name, premises.aka_name),
         is_food_shop=business_type is BusinessType.FOOD_SHOP,
         source_grade=current.inspection.grade if current else None,
-        inspection_date=current.inspection.date if current else None,
+        inspection_date=current.date if current else None,
         # One visit is reported once per license, and sometimes twice under one license.
-        inspections=tuple(dict.fromkeys([visit.inspection for visit in visits])),
+        inspections=tuple(dict.fromkeys([visit.inspection for visit in history])),
     )
 
 

@@ -1,9 +1,11 @@
 """Reading Chicago's rows into licenses, and merging the licenses of one business."""
 
 import hashlib
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable
+from datetime import date
 from functools import lru_cache
+from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
 
@@ -39,6 +41,7 @@ class Premises(NamedTuple):
 
 
 class Visit(NamedTuple):
+    date: date
     inspection_id: int
     license_number: int
     inspection: InspectionRecord
@@ -76,7 +79,7 @@ def read_visits(path: Path, rejected_rows: RejectedRows) -> list[Visit]:
             rejected_rows.add_row(str(error), license_text, date_text)
             rejected_rows.add_key(get_identity(premises), [date_text])
             continue
-        visits.append(Visit(inspection_id, license_number, inspection, premises))
+        visits.append(Visit(inspection.date, inspection_id, license_number, inspection, premises))
     return visits
 
 
@@ -84,7 +87,7 @@ def merge_licenses(visits: Iterable[Visit]) -> dict[str, list[Visit]]:
     """Group `visits`, newest first, by the normalized name and address of each license today."""
     identities_by_license: dict[int, str] = {}
     visits_by_identity: defaultdict[str, list[Visit]] = defaultdict(list)
-    for visit in sorted(visits, key=_get_visit_order, reverse=True):
+    for visit in sorted(visits, key=attrgetter("date", "inspection_id"), reverse=True):
         identity = identities_by_license.get(visit.license_number) or get_identity(visit.premises)
         if visit.license_number != NO_LICENSE:
             identities_by_license[visit.license_number] = identity
@@ -97,24 +100,19 @@ def get_identity(premises: Premises) -> str:
 
 
 def get_display_name(premises: Premises) -> str:
-    """Return the public name, unless it is the legal name with one character left out."""
+    """Return the public name, unless it is the licensed name with one letter left out."""
     legal_name, public_name = clean_text(premises.dba_name), clean_text(premises.aka_name)
-    is_misspelled = (
-        len(public_name) == len(legal_name) - 1
-        and Indel.distance(public_name, legal_name) == 1
-        and not legal_name.startswith(public_name)
-    )
-    return legal_name if is_misspelled or not public_name else public_name
+    if len(public_name) == len(legal_name) - 1 and Indel.distance(public_name, legal_name) == 1:
+        (omitted_character,) = Counter(legal_name) - Counter(public_name)
+        if omitted_character.isalpha() and not legal_name.startswith(public_name):
+            return legal_name
+    return public_name or legal_name
 
 
 def create_record_id(identity: str, license_numbers: set[int]) -> str:
     if license_numbers:
         return str(min(license_numbers))
     return f"{NO_LICENSE}-{hashlib.sha256(identity.encode()).hexdigest()[:12]}"
-
-
-def _get_visit_order(visit: Visit) -> tuple[int, int, int]:
-    return visit.inspection.date.toordinal(), visit.inspection_id, visit.license_number
 
 
 def _parse_number(text: str, field_name: str) -> int:

@@ -2,11 +2,12 @@
 
 import re
 from collections.abc import Iterable
+from functools import lru_cache
 from typing import NamedTuple
 
 from placard.ingestion.readers.values import clean_text, format_locality
 
-FULL_POSTCODE = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?)(\d[A-Z]{2})")
+FULL_POSTCODE = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]{2})")
 OUTWARD_POSTCODE = re.compile(r"[A-Z]{1,2}\d[A-Z\d]?")
 TRAILING_POSTCODE = re.compile(r"(?:^|[ ,]+)([A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2})$", re.IGNORECASE)
 NON_ALPHANUMERIC = re.compile(r"[^A-Z\d]")
@@ -15,10 +16,12 @@ HOUSE_NUMBER = re.compile(r"\d+[A-Za-z]?(?: ?[-/] ?\d+[A-Za-z]?)?")
 STREET_LINE = re.compile(
     r"\d|\b(?:road|rd|street|st|lane|avenue|ave|way|drive|close|place|square|parade|broadway"
     r"|crescent|terrace|gardens|walk|row|mews|yard|arcade|approach|highway|boulevard|precinct"
-    r"|centre|estate|market|station|house)(?: (?:north|south|east|west))?$",
+    r"|embankment|colonnade|path|centre|estate|market|station|house"
+    r"|(?:retail|business|industrial|shopping) park)(?: (?:north|south|east|west))?$",
     re.IGNORECASE,
 )
-TRAILING_CITY = re.compile(r"(?<! of)(?<! the),? (london|manchester|birmingham)$", re.IGNORECASE)
+# Some authorities publish street and town on one line, without a comma.
+CITIES = ("london", "manchester", "birmingham")
 COUNTIES = frozenset(
     {
         "cheshire",
@@ -41,8 +44,15 @@ COUNTIES = frozenset(
 
 class Address(NamedTuple):
     street_address: str
-    locality: str
+    locality: str | None
     postcode: str | None
+
+
+class Line(NamedTuple):
+    text: str
+    folded_text: str
+    is_street: bool
+    postcode: str | None = None
 
 
 def parse_address(
@@ -50,53 +60,68 @@ def parse_address(
 ) -> Address:
     """`authority_name` is the locality of an address that names no town."""
     postcode = _parse_postcode(raw_postcode)
-    lines: list[str] = []
-    for raw_line in raw_lines:
-        line = clean_text(raw_line).strip(" ,.")
-        if line[-3:-2].isdigit() and (match := TRAILING_POSTCODE.search(line)):
-            postcode = postcode or match[1].upper()
-            line = line[: match.start()]
-        if line and line.casefold() not in COUNTIES:
+    lines: list[Line] = []
+    for line in map(_parse_line, raw_lines):
+        postcode = postcode or line.postcode
+        if line.text and line.folded_text not in COUNTIES:
             _append_line(lines, line)
-    _remove_business_name(lines, business_name)
+    if not lines:
+        return Address("", None, postcode)
+    if lines[0].folded_text.startswith(business_name.casefold()):
+        _remove_business_name(lines, business_name)
 
-    street_line_count = len(lines)
-    while street_line_count > 1 and not STREET_LINE.search(lines[street_line_count - 1]):
-        street_line_count -= 1
-    street_address = ", ".join(lines[:street_line_count])
-    towns = lines[street_line_count:]
-    if not towns and (match := TRAILING_CITY.search(street_address)):
-        street_address, towns = street_address[: match.start()], [match[1]]
+    towns: list[str] = []
+    while len(lines) > 1 and not lines[-1].is_street:
+        towns.insert(0, lines.pop().text)
+    street_address = ", ".join([line.text for line in lines])
+    if not towns:
+        street_address, towns = _split_trailing_town(street_address, authority_name)
     locality = ", ".join(filter(None, map(format_locality, towns)))
     return Address(street_address, locality or authority_name, postcode)
 
 
 def _parse_postcode(text: str) -> str | None:
-    compact_text = NON_ALPHANUMERIC.sub("", text.upper())
-    if match := FULL_POSTCODE.fullmatch(compact_text):
+    match = FULL_POSTCODE.fullmatch(text)
+    if match is None:
+        text = NON_ALPHANUMERIC.sub("", text.upper())
+        match = FULL_POSTCODE.fullmatch(text)
+    if match:
         return f"{match[1]} {match[2]}"
-    return compact_text if OUTWARD_POSTCODE.fullmatch(compact_text) else None
+    return text if OUTWARD_POSTCODE.fullmatch(text) else None
 
 
-def _append_line(lines: list[str], line: str) -> None:
-    previous_line = lines[-1] if lines else ""
-    folded_previous_line, folded_line = previous_line.casefold(), line.casefold()
-    if folded_previous_line == folded_line:
-        return
-    if folded_previous_line.startswith(f"{folded_line} ") and STREET_LINE.search(line):
+@lru_cache(maxsize=4096)
+def _parse_line(raw_line: str) -> Line:
+    text, postcode = clean_text(raw_line).strip(" ,."), None
+    if text[-3:-2].isdigit() and (match := TRAILING_POSTCODE.search(text)):
+        text, postcode = text[: match.start()], match[1].upper()
+    return Line(text, text.casefold(), bool(STREET_LINE.search(text)), postcode)
+
+
+def _append_line(lines: list[Line], line: Line) -> None:
+    if not lines:
+        lines.append(line)
+    elif line.is_street and lines[-1].folded_text.startswith(f"{line.folded_text} "):
         # Some authorities put the whole address on one line and then repeat its parts.
         lines[-1] = line
-    elif HOUSE_NUMBER.fullmatch(previous_line):
-        lines[-1] = f"{previous_line} {line}"
-    else:
+    elif HOUSE_NUMBER.fullmatch(lines[-1].text):
+        lines[-1] = _parse_line(f"{lines[-1].text} {line.text}")
+    elif lines[-1].folded_text != line.folded_text:
         lines.append(line)
 
 
-def _remove_business_name(lines: list[str], business_name: str) -> None:
-    if not lines or not lines[0].casefold().startswith(business_name.casefold()):
-        return
-    remainder = lines[0][len(business_name) :]
-    if not remainder and any(map(STREET_LINE.search, lines[1:])):
+def _remove_business_name(lines: list[Line], business_name: str) -> None:
+    remainder = lines[0].text[len(business_name) :]
+    if not remainder and any(line.is_street for line in lines[1:]):
         del lines[0]
     elif re.match(r",? \d", remainder):
-        lines[0] = remainder.lstrip(", ")
+        lines[0] = _parse_line(remainder)
+
+
+def _split_trailing_town(text: str, authority_name: str) -> tuple[str, list[str]]:
+    street_address, _, last_word = text.rpartition(" ")
+    is_town = last_word.casefold() in (*CITIES, authority_name.casefold())
+    # "Museum of London" is a building.
+    if is_town and street_address and not street_address.casefold().endswith((" of", " the")):
+        return street_address.rstrip(","), [last_word]
+    return text, []

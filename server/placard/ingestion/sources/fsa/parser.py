@@ -3,6 +3,7 @@
 import re
 from collections.abc import Mapping
 from datetime import date
+from functools import lru_cache
 from pathlib import Path
 from typing import Any
 
@@ -12,7 +13,7 @@ from placard.ingestion.readers.json_document import (
     validate_structure,
 )
 from placard.ingestion.readers.rejections import RejectedRows
-from placard.ingestion.readers.values import clean_text, parse_coordinates, parse_required_text
+from placard.ingestion.readers.values import clean_label, parse_coordinates, parse_required_text
 from placard.ingestion.records import ComponentScoreRecord, ParseReport, PlaceRecord
 from placard.ingestion.source import FeedError
 from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
@@ -59,7 +60,7 @@ COMPONENT_LABELS = {
     "ConfidenceInManagement": "Management",
 }
 MISSING_DATE = date(1901, 1, 1)
-TRADING_AS = re.compile(r"[\s(:,-]*(?:\balso )?\b(?:t/as?|trading as)\b:?", re.IGNORECASE)
+TRADING_AS = re.compile(r"[\s(:,-]*(?:\balso )?\b(?:t/ ?as?|trading as)\b:?", re.IGNORECASE)
 
 
 def parse_authority_file(path: Path, authority_name: str, report: ParseReport) -> list[PlaceRecord]:
@@ -104,14 +105,15 @@ def _parse_establishment(
     if business_type is BusinessType.NON_PUBLIC:
         return None
     name = parse_required_text(establishment["BusinessName"], "name")
-    address_lines = [line for field in ADDRESS_FIELDS if (line := establishment.get(field))]
+    address_lines = list(filter(None, map(establishment.get, ADDRESS_FIELDS)))
     address = parse_address(
         address_lines, establishment.get("PostCode") or "", name, authority_name
     )
     # Without address lines the business is at a private address, which stays off the map.
     geocode = establishment.get("Geocode") if address_lines else None
+    scores = establishment.get("Scores") or {}
     raw_rating = establishment["RatingValue"]
-    rating = "" if raw_rating is None else clean_text(str(raw_rating))
+    rating = "" if raw_rating is None else clean_label(str(raw_rating))
     return PlaceRecord(
         source_record_id=str(int(establishment["FHRSID"])),
         name=name,
@@ -127,7 +129,7 @@ def _parse_establishment(
         source_grade=STATUS_DISPLAY_NAMES.get(rating, rating) or None,
         inspection_date=_parse_rating_date(establishment.get("RatingDate")),
         is_new_rating_pending=establishment.get("NewRatingPending") in (True, "True", "true"),
-        component_scores=_parse_component_scores(establishment.get("Scores") or {}),
+        component_scores=_parse_component_scores(*map(scores.get, COMPONENT_LABELS)),
     )
 
 
@@ -139,17 +141,17 @@ def _split_trading_names(name: str) -> tuple[str, ...]:
     return tuple(filter(None, parts)) if len(parts) > 1 else ()
 
 
+@lru_cache(maxsize=16_384)
 def _parse_rating_date(text: str | None) -> date | None:
-    if not text:
-        return None
-    rating_date = date.fromisoformat(text[:10])
+    rating_date = date.fromisoformat(text[:10]) if text else None
     return None if rating_date == MISSING_DATE else rating_date
 
 
-def _parse_component_scores(scores: Mapping[str, Any]) -> tuple[ComponentScoreRecord, ...] | None:
+@lru_cache(maxsize=1024)
+def _parse_component_scores(*scores: int | str | None) -> tuple[ComponentScoreRecord, ...] | None:
     components = [
         ComponentScoreRecord(label, int(score))
-        for field, label in COMPONENT_LABELS.items()
-        if (score := scores.get(field)) is not None
+        for label, score in zip(COMPONENT_LABELS.values(), scores, strict=True)
+        if score is not None
     ]
     return tuple(components) or None

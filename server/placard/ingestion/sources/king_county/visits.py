@@ -3,7 +3,7 @@
 from datetime import date
 from typing import NamedTuple
 
-from placard.ingestion.readers.values import clean_text, parse_date, parse_score
+from placard.ingestion.readers.values import clean_label, clean_text, parse_date, parse_score
 from placard.ingestion.readers.violation_rows import VisitGroup, sort_violations
 from placard.ingestion.records import InspectionRecord, ParseReport, ViolationRecord
 from placard.ingestion.sources.common import look_up_value
@@ -35,9 +35,9 @@ def parse_visit(
     return Visit(
         parse_date(date_text),
         serial_number.strip(),
-        clean_text(type_text),
+        clean_label(type_text),
         parse_score(score),
-        CLOSED if was_closed else clean_text(result),
+        CLOSED if was_closed else clean_label(result),
     )
 
 

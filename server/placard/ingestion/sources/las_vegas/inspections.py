@@ -130,7 +130,9 @@ def _resolve_violations(
     if not text:
         return ()
     violation_ids = set(text.replace(",", " ").split())
-    violations = sort_violations(filter(None, map(violations_by_id.get, violation_ids)))
+    violations = sort_violations(
+        [violations_by_id[id_] for id_ in violation_ids if id_ in violations_by_id]
+    )
     unresolved_count = len(violation_ids) - len(violations)
     return violations + (UNDESCRIBED_VIOLATION,) * unresolved_count if violations else ()
 

@@ -12,6 +12,7 @@ from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_file
 from placard.ingestion.readers.json_document import read_features_file
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.readers.values import (
+    clean_label,
     clean_text,
     format_locality,
     parse_coordinates,
@@ -144,14 +145,13 @@ def _get_visit_order(visit: Visit) -> tuple[date, str, int]:
 def _create_place(
     permit_id: str, visits: list[Visit], points: Mapping[str, Coordinates], report: ParseReport
 ) -> PlaceRecord | None:
-    status, program_name, element, facility_id, facility_name, address, city, zip_code = visits[
-        0
-    ].place_values
+    values = visits[0].place_values
+    status, program_name, element, facility_id, facility_name, address, city, zip_code = values
     if not look_up_value(
         IS_ACTIVE_BY_STATUS, status.strip().upper(), False, "PROGRAM STATUS", report
     ):
         return None
-    element_name = clean_text(element.partition("(")[0]).upper()
+    element_name = clean_label(element.partition("(")[0]).upper()
     business_type = look_up_value(
         BUSINESS_TYPES, element_name, BusinessType.OTHER, "PE DESCRIPTION", report
     )
