@@ -1,4 +1,5 @@
 import type { PlaceSummary } from '../services/api/types';
+import { CATEGORY_LABELS } from './labels';
 import { joinParts } from './text';
 
 export type PlaceGrade = Pick<
@@ -33,4 +34,12 @@ export function formatGrade(place: PlaceGrade): string {
     getUnabridgedGrade(place) ??
     joinParts([place.badge.text, place.badge.caption], ' ')
   );
+}
+
+/** Returns the subtitle of a nearby place: "58 Alder Street · Takeaway". */
+export function formatStreetAndCategory({
+  streetAddress,
+  category,
+}: Pick<PlaceSummary, 'streetAddress' | 'category'>): string {
+  return joinParts([streetAddress, CATEGORY_LABELS[category]]);
 }
