@@ -90,3 +90,21 @@ def test_pages_through_a_shared_point_without_gaps_or_repeats(client, engine):
     ids = [place["id"] for page in pages for place in page["places"]]
     assert ids == [f"fsa-{record_id}" for record_id in sorted(record_ids)]
     assert [page["truncated"] for page in pages] == [True, True, False]
+
+
+def test_query_keeps_the_radius_the_verdict_and_the_scope(client, engine):
+    records = [
+        create_offset_record("match", east=149, name="Marlow Deli"),
+        create_offset_record("outside", north=151, name="Marlow Deli"),
+        create_offset_record("cooked", name="Marlow Deli", source_grade="1"),
+        create_offset_record("shop", name="Marlow Deli", is_food_shop=True),
+        create_place_record("unlocated", name="Marlow Deli", source_grade="5"),
+    ]
+    load_places(engine, "gb-london", records)
+
+    result = fetch_nearby(client, q="marlow", radius=150, verdict="clean", limit=1)
+
+    assert ([place["id"] for place in result["places"]], result["truncated"]) == (
+        ["fsa-match"],
+        False,
+    )
