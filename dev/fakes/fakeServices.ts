@@ -2,11 +2,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '../../src/services/device/types';
 import type { DeviceOutput, DeviceStore } from './deviceStore';
-<<<<<<< Updated upstream
 import { createFakeScanServices } from './fakeScanServices';
-=======
 import { FakeMapView } from './FakeMapView';
->>>>>>> Stashed changes
 
 export function createFakeServices(device: DeviceStore): DeviceServices {
   const database = createAsyncStorage('placard');
@@ -68,11 +65,8 @@ export function createFakeServices(device: DeviceStore): DeviceServices {
         await database.setItem(key, value);
       },
     },
-<<<<<<< Updated upstream
     ...createFakeScanServices(device),
-=======
     MapView: FakeMapView,
->>>>>>> Stashed changes
     triggerHaptic: () => recordOutput('haptic', 'light'),
     hideSplash: () => Promise.resolve(),
     shareMessage: message => recordOutput('share', message),

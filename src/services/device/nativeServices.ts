@@ -35,13 +35,10 @@ export function createNativeServices(): DeviceServices {
     },
     // The native projects exclude this database's directory from backups.
     storage: createAsyncStorage('placard'),
-<<<<<<< Updated upstream
     CameraPreview: NativeCameraPreview,
     CompassSensor:
       Platform.OS === 'ios' ? IosCompassSensor : AndroidCompassSensor,
-=======
     MapView: NativeMapView,
->>>>>>> Stashed changes
     triggerHaptic: () => trigger('impactLight'),
     hideSplash: () => BootSplash.hide({ fade: true }),
     async shareMessage(message) {

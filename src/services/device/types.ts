@@ -1,11 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { Coordinates } from '../../utils/geo';
-<<<<<<< Updated upstream
 import type { ScanServices } from './scanTypes';
-=======
 import type { MapViewProps } from './mapView';
->>>>>>> Stashed changes
 
 export type Unsubscribe = () => void;
 
