@@ -1,6 +1,9 @@
 """A loopback stand-in for every feed host. No request leaves the machine."""
 
+import json
+
 import httpx
+from werkzeug import Response
 
 from placard.ingestion.clients.http import create_http_client
 
@@ -24,3 +27,26 @@ class LoopbackTransport(httpx.HTTPTransport):
 def create_loopback_client(httpserver):
     """Return the production client, connected to pytest-httpserver's `httpserver`."""
     return create_http_client(LoopbackTransport(httpserver.port))
+
+
+def serve_socrata_dataset(httpserver, dataset_id, csv_content, row_count):
+    httpserver.expect_request(f"/api/views/{dataset_id}.json").respond_with_json(
+        {"rowsUpdatedAt": 1790000000}
+    )
+    httpserver.expect_request(f"/resource/{dataset_id}.json").respond_with_json(
+        [{"count": str(row_count)}]
+    )
+    httpserver.expect_request(f"/resource/{dataset_id}.csv").respond_with_data(csv_content)
+
+
+def serve_arcgis_layer(httpserver, layer_path, features, on_page=lambda: None):
+    """Serve `features` at most two to a page, whatever page size the client requests."""
+
+    def create_response(request):
+        if "returnCountOnly" in request.args:
+            return Response(json.dumps({"count": len(features)}))
+        page = features[int(request.args["resultOffset"]) :][:2]
+        on_page()
+        return Response(json.dumps({"features": page}))
+
+    httpserver.expect_request(f"{layer_path}/query").respond_with_handler(create_response)

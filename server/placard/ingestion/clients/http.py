@@ -12,6 +12,7 @@ from typing import Any, BinaryIO
 import httpx
 
 from placard.ingestion.source import FeedError
+from placard.text import collapse_whitespace
 
 # A portal can take a minute to assemble a large page before it sends the first byte.
 TIMEOUT = httpx.Timeout(120, connect=15)
@@ -120,7 +121,8 @@ def _check_status(response: httpx.Response) -> None:
     cause = f"HTTP {response.status_code} {response.reason_phrase}"
     if response.status_code not in RETRYABLE_STATUS_CODES:
         if "json" in response.headers.get("Content-Type", ""):
-            cause += f": {next(response.iter_text(ERROR_EXCERPT_LENGTH), '')}"
+            excerpt = next(response.iter_text(ERROR_EXCERPT_LENGTH), "")
+            cause += f": {collapse_whitespace(excerpt)}"
         raise FeedError(cause)
     retry_after_seconds = _parse_retry_after(response.headers.get("Retry-After", "0"))
     if retry_after_seconds > MAX_RETRY_AFTER_SECONDS:

@@ -1,20 +1,20 @@
 """Reading delimited files by column name."""
 
 import csv
+import io
 import re
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain
 from operator import itemgetter
 from pathlib import Path
+from typing import IO
 
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.source import FeedError
 
 # Appended to the input as a line. A file that ends inside a quoted field swallows it.
 END_MARKER = "\0end of file"
-# A malformed row with more line breaks than this has swallowed other rows after a stray quote.
-MAX_MALFORMED_ROW_LINE_BREAKS = 6
 
 Row = tuple[str, ...]
 
@@ -30,46 +30,53 @@ class CsvLayout:
     date_column: str | None = None
     encoding: str = "utf-8-sig"
     dialect: type[csv.Dialect] = csv.excel
+    max_row_line_count: int = 10
+    """A longer row has swallowed others after a stray quote. Raise it for free-text columns."""
     realign_row: Callable[[list[str], list[str]], list[str] | None] | None = None
     """Given the header and a row with surplus fields, return the repaired row or None."""
 
 
 def read_csv_file(path: Path, layout: CsvLayout, rejected_rows: RejectedRows) -> Iterator[Row]:
-    with path.open(encoding=layout.encoding, errors="replace", newline="") as file:
-        yield from read_csv_lines(file, path.name, layout, rejected_rows)
+    return read_csv_stream(lambda: path.open("rb"), path.name, layout, rejected_rows)
 
 
-def read_csv_lines(
-    lines: Iterable[str], file_name: str, layout: CsvLayout, rejected_rows: RejectedRows
+def read_csv_stream(
+    open_stream: Callable[[], IO[bytes]],
+    file_name: str,
+    layout: CsvLayout,
+    rejected_rows: RejectedRows,
 ) -> Iterator[Row]:
     """Yield the values of `layout.columns`, skipping rows that have a wrong field count."""
-    reader = csv.reader(chain(lines, [END_MARKER]), layout.dialect)
-    try:
-        header = next(row for row in reader if row)
-        indexes = _find_column_indexes(header, layout.columns, file_name)
-        select_values = itemgetter(*indexes.values())
-        field_count = len(header)
-        row_count = 0
-        short_row_number = None
-        for row in reader:
-            if len(row) == field_count and END_MARKER not in row[-1]:
-                row_count += 1
-                yield select_values(row)
-            elif row and END_MARKER in row[-1]:
-                if row != [END_MARKER] or short_row_number == row_count:
-                    raise FeedError(f"{file_name} is truncated: its last row is incomplete")
-            elif any(map(str.strip, row)):
-                row_count += 1
-                if len(row) < field_count:
-                    short_row_number = row_count
-                elif layout.realign_row and (repaired_row := layout.realign_row(header, row)):
-                    yield select_values(repaired_row)
-                    continue
-                if "".join(row).count("\n") > MAX_MALFORMED_ROW_LINE_BREAKS:
-                    raise FeedError(f"{file_name}: unbalanced quote before line {reader.line_num}")
-                _reject_row(row, field_count, indexes, layout, rejected_rows)
-    except csv.Error as error:
-        raise FeedError(f"{file_name}: invalid CSV at line {reader.line_num}: {error}") from error
+    with io.TextIOWrapper(open_stream(), layout.encoding, errors="replace", newline="") as file:
+        reader = csv.reader(chain(file, [END_MARKER]), layout.dialect)
+        try:
+            header = next(row for row in reader if row)
+            indexes = _find_column_indexes(header, layout.columns, file_name)
+            select_values = itemgetter(*indexes.values())
+            field_count, line_number = len(header), reader.line_num
+            row_count, short_row_number = 0, None
+            for row in reader:
+                if reader.line_num - line_number > layout.max_row_line_count:
+                    raise csv.Error("unbalanced quote")
+                line_number = reader.line_num
+                if len(row) == field_count and END_MARKER not in row[-1] and any(row):
+                    row_count += 1
+                    yield select_values(row)
+                elif row and END_MARKER in row[-1]:
+                    is_short = short_row_number == row_count
+                    if row != [END_MARKER] or (is_short and not _ends_with_line_break(file.buffer)):
+                        raise FeedError(f"{file_name} is truncated: its last row is incomplete")
+                elif any(map(str.strip, row)):
+                    row_count += 1
+                    if len(row) < field_count:
+                        short_row_number = row_count
+                    elif layout.realign_row and (repaired_row := layout.realign_row(header, row)):
+                        yield select_values(repaired_row)
+                        continue
+                    _reject_row(row, field_count, indexes, layout, rejected_rows)
+        except csv.Error as error:
+            message = f"{file_name}: invalid CSV at line {reader.line_num}: {error}"
+            raise FeedError(message) from error
     if row_count == 0:
         raise FeedError(f"{file_name} has no records")
     rejected_rows.check_limit(row_count)
@@ -82,6 +89,11 @@ def count_csv_rows(path: Path) -> int:
             return max(sum(1 for row in csv.reader(file) if row) - 1, 0)
         except csv.Error as error:
             raise FeedError(f"{path.name}: invalid CSV: {error}") from error
+
+
+def _ends_with_line_break(stream: IO[bytes]) -> bool:
+    stream.seek(-1, io.SEEK_END)
+    return stream.read(1) in b"\r\n"
 
 
 def _normalize_column_name(name: str) -> str:

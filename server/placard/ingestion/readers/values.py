@@ -11,7 +11,8 @@ from placard.text import collapse_whitespace
 US_DATE = re.compile(r"(\d{1,2})/(\d{1,2})/(\d{4})\b")
 ZIP_CODE = re.compile(r"(\d{5})(?:-?\d{4}|-)?")
 ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d(?!\d)")
-SCORE = re.compile(r"-?\d{1,4}(?:\.0*)?")
+# A portal's export can group thousands, or write a decimal comma.
+SCORE = re.compile(r"(-?\d{1,4}|\d,(?!000)\d{3})(?:[.,]0*)?")
 
 
 def clean_text(text: str) -> str:
@@ -50,9 +51,9 @@ def parse_score(text: str) -> int | None:
     text = text.strip()
     if not text:
         return None
-    if not SCORE.fullmatch(text):
-        raise ValueError("invalid score")
-    return int(float(text))
+    if match := SCORE.fullmatch(text):
+        return int(match[1].replace(",", ""))
+    raise ValueError("invalid score")
 
 
 def parse_coordinates(lat: object, lng: object) -> Coordinates | None:

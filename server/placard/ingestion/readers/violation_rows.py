@@ -20,12 +20,14 @@ class ViolationRowLayout:
     """The place's key, the visit's date, and any further columns that identify a visit."""
     violation_columns: tuple[str, ...]
     place_columns: tuple[str, ...]
+    max_row_line_count: int = CsvLayout.max_row_line_count
 
     def get_csv_layout(self) -> CsvLayout:
         return CsvLayout(
             self.visit_columns + self.violation_columns + self.place_columns,
             key_column=self.visit_columns[0],
             date_column=self.visit_columns[1],
+            max_row_line_count=self.max_row_line_count,
         )
 
 

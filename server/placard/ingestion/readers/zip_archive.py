@@ -1,12 +1,12 @@
 """Reading delimited files inside a zip archive, without extracting them."""
 
-import io
 import zlib
 from collections.abc import Iterator
+from functools import partial
 from pathlib import Path, PurePosixPath
 from zipfile import BadZipFile, ZipFile
 
-from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_lines
+from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_stream
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.source import FeedError
 
@@ -26,10 +26,8 @@ def read_zipped_csv(
                 raise FeedError(
                     f"{archive_path.name}: {file_name} is larger than {MAX_MEMBER_BYTES} bytes"
                 )
-            with io.TextIOWrapper(
-                archive.open(members[file_name]), layout.encoding, errors="replace", newline=""
-            ) as lines:
-                yield from read_csv_lines(lines, file_name, layout, rejected_rows)
+            open_member = partial(archive.open, members[file_name])
+            yield from read_csv_stream(open_member, file_name, layout, rejected_rows)
     # zipfile raises RuntimeError for an encrypted member or an unsupported compression method.
     except (BadZipFile, EOFError, RuntimeError, zlib.error) as error:
         raise FeedError(f"{archive_path.name} is a corrupt zip archive: {error}") from error

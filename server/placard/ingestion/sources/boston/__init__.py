@@ -43,6 +43,7 @@ LAYOUT = ViolationRowLayout(
         "location",
         "licstatus",
     ),
+    max_row_line_count=1000,
 )
 IS_ACTIVE_BY_STATUS = {"Active": True, "Inactive": False, "Deleted": False}
 BUSINESS_TYPES = {

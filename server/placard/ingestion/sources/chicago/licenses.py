@@ -57,7 +57,10 @@ VISIT_COLUMNS = (
     "violations",
 )
 LAYOUT = CsvLayout(
-    VISIT_COLUMNS + Premises._fields, key_column="license_", date_column="inspection_date"
+    VISIT_COLUMNS + Premises._fields,
+    key_column="license_",
+    date_column="inspection_date",
+    max_row_line_count=1000,
 )
 
 
