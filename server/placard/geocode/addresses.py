@@ -30,6 +30,7 @@ HOUSE_NUMBER = re.compile(
     r"(?<![^\s,])(\d{1,6})[a-z]?(?: ?[-/] ?(\d{1,6})[a-z]?)?(?: 1/2)?[ ,]+(?=[^\s,])",
     re.IGNORECASE | re.ASCII,
 )
+PLAIN_ADDRESS = re.compile(r"([0-9]{1,6}) ([A-Za-z][A-Za-z ']*)(?:,|$)")
 # In "12, High Street" the comma does not end a line.
 LINE_SEPARATOR = re.compile(r"(?<!^\d)(?<!^\d\d)(?<!^\d\d\d),")
 CARDINAL_STREET_NUMBER = re.compile(r"\b\d{1,3}(?= (?:St|Street|Ave|Avenue|Road|Drive|Place)\b)")
@@ -37,19 +38,7 @@ ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
 UK_POSTCODE = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?) ?(\d)([A-Z]{2})")
 US_POSTCODE = re.compile(r"(\d{5})(?:[- ]?\d{4})?")
 
-
-class HouseNumber(NamedTuple):
-    first_part: str
-    second_part: str | None
-
-    def __str__(self) -> str:
-        return "-".join(filter(None, self))
-
-    def get_value(self, locality: str | None) -> int:
-        """Read "40-24" as 4024 in Queens, where it is one number, and elsewhere as a range."""
-        if self.second_part and locality and locality.startswith("Queens"):
-            return int(self.first_part + self.second_part)
-        return int(self.first_part)
+_normalize_word = lru_cache(maxsize=16_384)(normalize_address)
 
 
 class Street(NamedTuple):
@@ -58,12 +47,30 @@ class Street(NamedTuple):
     has_type: bool
 
 
+def get_house_number_value(house_number: str, locality: str | None) -> int:
+    """Read "40-24" as 4024 in Queens, where it is one number, and elsewhere as a range."""
+    if "-" not in house_number:
+        return int(house_number)
+    first_part, second_part = house_number.split("-")
+    is_queens = locality is not None and locality.startswith("Queens")
+    return int(first_part + second_part if is_queens else first_part)
+
+
+def format_house_number(match: re.Match[str]) -> str:
+    """Return "12" or "12-14" for a match of HOUSE_NUMBER."""
+    return f"{match[1]}-{match[2]}" if match[2] else match[1]
+
+
 def remove_units(text: str) -> str:
     return UNIT.sub(",", text)
 
 
-def parse_street_address(street_address: str) -> tuple[Street, HouseNumber | None] | None:
+def parse_street_address(street_address: str) -> tuple[Street, str | None] | None:
     """Return the street among the comma-separated lines of `street_address`, if it has one."""
+    # Most addresses start with a number and a street, and need no search for units.
+    plain = PLAIN_ADDRESS.match(street_address)
+    if plain and (street := parse_street(plain[2])) and street.has_type:
+        return street, plain[1]
     lines = LINE_SEPARATOR.split(remove_units(street_address))
     untyped_match = None
     for line in lines:
@@ -76,16 +83,16 @@ def parse_street_address(street_address: str) -> tuple[Street, HouseNumber | Non
             if street.has_type and street.key.count(" ") < MAX_UNNUMBERED_WORD_COUNT:
                 return street, None
         elif street.has_type:
-            return street, HouseNumber(number[1], number[2])
+            return street, format_house_number(number)
         elif not line[: number.start()].strip():
-            untyped_match = untyped_match or (street, HouseNumber(number[1], number[2]))
+            untyped_match = untyped_match or (street, format_house_number(number))
     return untyped_match
 
 
 @lru_cache(maxsize=16_384)
 def parse_street(text: str) -> Street | None:
     """Return the street at the start of `text`, without a unit or town that follows it."""
-    words = [(word, key) for word in text.split() if (key := normalize_address(word))]
+    words = [(word, key) for word in text.split() if (key := _normalize_word(word))]
     keys = [key for _, key in words]
     if keys[-1:] == ["london"]:
         keys.pop()

@@ -4,7 +4,7 @@ import math
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from statistics import mode
+from functools import partial
 from typing import NamedTuple
 
 from placard.areas.catalog import AreaDefinition
@@ -12,19 +12,20 @@ from placard.enums import Country
 from placard.geocode.addresses import (
     UK_POSTCODE,
     US_POSTCODE,
-    HouseNumber,
     format_street_name,
+    get_house_number_value,
     parse_street_address,
     shorten_street_key,
 )
 from placard.geocode.extents import (
+    Point,
     cluster_points,
     get_bounding_box,
     get_central_point,
     remove_outliers,
 )
 from placard.geocode.schemas import GeocodeKind
-from placard.geometry import BoundingBox, Coordinates
+from placard.geometry import BoundingBox
 from placard.text import normalize_address
 
 # British streets are short, and one borough often has several with the same name.
@@ -37,17 +38,11 @@ AREA_WEIGHT = 10_000
 NAME_SEPARATOR = re.compile(r"[-/()&]")
 
 
-class LocatedAddress(NamedTuple):
-    street_address: str
-    locality: str | None
-    postcode: str | None
-    point: Coordinates
-
-
-class StreetMember(NamedTuple):
-    street_name: str
-    house_number: HouseNumber | None
-    address: LocatedAddress
+# Plain tuples, because a load creates one of each per place.
+LocatedAddress = tuple[str, str | None, str | None, Point]
+"""Street address, locality, postcode and point."""
+StreetMember = tuple[str, str | None, str | None, str | None, Point]
+"""Street name, house number, locality, postcode and point."""
 
 
 class Entry(NamedTuple):
@@ -58,117 +53,119 @@ class Entry(NamedTuple):
     locality: str | None
     weight: int
     bbox: BoundingBox
-    points: dict[str, Coordinates] | None = None
+    points: dict[str, Point] | None = None
 
 
 def create_street_entries(addresses: Sequence[LocatedAddress], country: Country) -> Iterator[Entry]:
     # A British partition is one borough, within which the town on an address is arbitrary.
     is_british = country is Country.GB
     streets: dict[tuple[str, str | None], list[StreetMember]] = defaultdict(list)
-    for address in addresses:
-        if parsed := parse_street_address(address.street_address):
-            street, house_number = parsed
-            member = StreetMember(street.name, house_number, address)
-            streets[street.key, None if is_british else address.locality].append(member)
-    for (key, _), street_members in streets.items():
-        sections = _split_street(street_members, STREET_CELL_DEGREES[country])
-        for points, members in sections:
-            yield Entry(
-                GeocodeKind.STREET,
-                key,
-                shorten_street_key(key),
-                format_street_name(_get_most_common([member.street_name for member in members])),
-                _describe_locality(members, has_district=is_british or len(sections) > 1),
-                len(members),
-                get_bounding_box(points),
-                _locate_house_numbers(members),
-            )
+    for street_address, locality, postcode, point in addresses:
+        if parsed := parse_street_address(street_address):
+            (name, key, _), house_number = parsed
+            member = (name, house_number, locality, postcode, point)
+            streets[key, None if is_british else locality].append(member)
+    for (key, _), members in streets.items():
+        sections = _split_street(members, STREET_CELL_DEGREES[country])
+        has_district = is_british or len(sections) > 1
+        for bbox, section_members in sections:
+            yield _create_street_entry(key, bbox, section_members, has_district=has_district)
 
 
 def _split_street(
     members: list[StreetMember], cell_degrees: float
-) -> list[tuple[set[Coordinates], list[StreetMember]]]:
-    """Return the points and members of each separate stretch that has this street's name."""
-    clusters = cluster_points({member.address.point for member in members}, cell_degrees)
-    if len(clusters) == 1:
-        return [(clusters[0], members)]
+) -> list[tuple[BoundingBox, list[StreetMember]]]:
+    """Return the box and members of each separate stretch that has this street's name."""
+    points = {member[-1] for member in members}
+    bbox = get_bounding_box(points)
+    if max(bbox.east - bbox.west, bbox.north - bbox.south) < cell_degrees:
+        return [(bbox, members)]
+    clusters = cluster_points(points, cell_degrees)
     # An isolated point is probably mislocated, unless the street has nothing else.
     clusters = [cluster for cluster in clusters if len(cluster) > 1] or clusters
     sections: list[list[StreetMember]] = [[] for _ in clusters]
     section_indexes = {point: index for index, cluster in enumerate(clusters) for point in cluster}
     for member in members:
-        point = member.address.point
+        point = member[-1]
         if point not in section_indexes:
-            point = min(section_indexes, key=lambda other: math.dist(member.address.point, other))
+            point = min(section_indexes, key=partial(math.dist, point))
         sections[section_indexes[point]].append(member)
-    return list(zip(clusters, sections, strict=True))
+    return list(zip(map(get_bounding_box, clusters), sections, strict=True))
 
 
-def _get_most_common(names: list[str]) -> str:
-    if len(names) > 2:
-        return mode(names)
-    return names[0] if names else ""
-
-
-def _describe_locality(members: list[StreetMember], *, has_district: bool) -> str | None:
-    """The postal district distinguishes same-named streets in one town."""
-    addresses = [member.address for member in members]
-    locality = _get_most_common([address.locality for address in addresses if address.locality])
-    if has_district:
-        postcodes = (address.postcode for address in addresses if address.postcode)
-        locality += " " + _get_most_common([code.partition(" ")[0][:5] for code in postcodes])
-    return locality.strip() or None
-
-
-def _locate_house_numbers(members: list[StreetMember]) -> dict[str, Coordinates]:
-    points: dict[int, list[Coordinates]] = defaultdict(list)
-    for _, house_number, address in members:
+def _create_street_entry(
+    key: str, bbox: BoundingBox, members: list[StreetMember], *, has_district: bool
+) -> Entry:
+    names, house_numbers, localities, postcodes, points = zip(*members, strict=True)
+    locality = _get_most_common(localities)
+    points_by_number: dict[str, list[Point]] = defaultdict(list)
+    for house_number, point in zip(house_numbers, points, strict=True):
         if house_number:
-            points[house_number.get_value(address.locality)].append(address.point)
-    return {str(number): get_central_point(candidates) for number, candidates in points.items()}
+            points_by_number[str(get_house_number_value(house_number, locality))].append(point)
+    if has_district:
+        # The postal district distinguishes same-named streets in one town.
+        districts = [postcode.partition(" ")[0][:5] for postcode in postcodes if postcode]
+        locality = f"{locality} {_get_most_common(districts)}".strip()
+    return Entry(
+        GeocodeKind.STREET,
+        key,
+        shorten_street_key(key),
+        format_street_name(_get_most_common(names)),
+        locality or None,
+        len(members),
+        bbox,
+        {number: get_central_point(points) for number, points in points_by_number.items()},
+    )
+
+
+def _get_most_common(texts: Sequence[str | None]) -> str:
+    """Return the most frequent of the non-empty `texts`, or an empty string."""
+    distinct_texts = dict.fromkeys(filter(None, texts))
+    return max(distinct_texts, key=texts.count, default="")
 
 
 def create_postcode_entries(addresses: Sequence[LocatedAddress]) -> Iterator[Entry]:
     """Yield ZIP codes, UK districts (E8), and UK sectors (E8 1) with their units (AB) as points."""
-    members: dict[str, list[LocatedAddress]] = defaultdict(list)
-    units: dict[str, dict[str, list[Coordinates]]] = defaultdict(lambda: defaultdict(list))
+    addresses_by_postcode: dict[str, list[LocatedAddress]] = defaultdict(list)
     for address in addresses:
-        postcode = (address.postcode or "").upper()
-        if match := US_POSTCODE.fullmatch(postcode):
-            members[match[1]].append(address)
-        elif match := UK_POSTCODE.fullmatch(postcode):
+        addresses_by_postcode[address[2] or ""].append(address)
+    members: dict[str, list[LocatedAddress]] = defaultdict(list)
+    units: dict[str, dict[str, Point]] = defaultdict(dict)
+    for postcode, group in addresses_by_postcode.items():
+        if match := UK_POSTCODE.fullmatch(postcode.upper()):
             district, sector = match[1], f"{match[1]} {match[2]}"
-            members[district].append(address)
-            members[sector].append(address)
-            units[sector][match[3]].append(address.point)
-    for name, postcode_members in members.items():
+            members[district] += group
+            members[sector] += group
+            units[sector][match[3]] = get_central_point([address[-1] for address in group])
+        elif match := US_POSTCODE.fullmatch(postcode):
+            members[match[1]] += group
+    for name, group in members.items():
+        _, localities, _, points = zip(*group, strict=True)
         yield Entry(
             GeocodeKind.POSTCODE,
             name.lower(),
             name.lower().replace(" ", ""),
             name,
-            mode(address.locality for address in postcode_members),
-            len(postcode_members),
-            _get_compact_box(postcode_members),
-            {unit: get_central_point(points) for unit, points in units[name].items()},
+            _get_most_common(localities) or None,
+            len(group),
+            _get_compact_box(points),
+            units[name],
         )
 
 
 def create_town_entries(addresses: Sequence[LocatedAddress]) -> Iterator[Entry]:
-    towns: dict[str, list[LocatedAddress]] = defaultdict(list)
-    for address in addresses:
-        if address.locality and "," not in address.locality:
-            towns[address.locality].append(address)
-    for name, members in towns.items():
-        if len(members) >= MIN_TOWN_PLACE_COUNT:
-            key, bbox = normalize_address(name), _get_compact_box(members)
-            yield Entry(GeocodeKind.NEIGHBORHOOD, key, key, name, None, len(members), bbox)
+    towns: dict[str | None, list[Point]] = defaultdict(list)
+    for _, locality, _, point in addresses:
+        towns[locality].append(point)
+    for name, points in towns.items():
+        if name and "," not in name and len(points) >= MIN_TOWN_PLACE_COUNT:
+            key, bbox = normalize_address(name), _get_compact_box(points)
+            yield Entry(GeocodeKind.NEIGHBORHOOD, key, key, name, None, len(points), bbox)
 
 
-def _get_compact_box(addresses: list[LocatedAddress]) -> BoundingBox:
+def _get_compact_box(points: Sequence[Point]) -> BoundingBox:
     # Distinct points, because a food hall would otherwise make every neighbor an outlier.
-    points = list(dict.fromkeys(address.point for address in addresses))
-    return get_bounding_box(remove_outliers(points))
+    return get_bounding_box(remove_outliers(list(dict.fromkeys(points))))
 
 
 def create_area_entry(area: AreaDefinition) -> Entry:

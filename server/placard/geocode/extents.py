@@ -3,30 +3,34 @@
 import math
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from functools import partial
 from statistics import median_low
 
-from placard.geometry import BoundingBox, Coordinates
+from placard.geometry import BoundingBox
+
+Point = tuple[float, float]
+"""Latitude and longitude. A plain tuple, because a load creates one per place."""
 
 OUTLIER_DISTANCE_FACTOR = 4
 MIN_OUTLIER_DISTANCE_DEGREES = 0.005
 ADJACENT_CELL_OFFSETS = [(row, column) for row in (-1, 0, 1) for column in (-1, 0, 1)]
 
 
-def get_bounding_box(points: Collection[Coordinates]) -> BoundingBox:
+def get_bounding_box(points: Collection[Point]) -> BoundingBox:
     lats, lngs = zip(*points, strict=True)
     return BoundingBox(min(lngs), min(lats), max(lngs), max(lats))
 
 
-def get_central_point(points: Sequence[Coordinates]) -> Coordinates:
+def get_central_point(points: Sequence[Point]) -> Point:
     """Return the one of `points` that is nearest to their median."""
     if len(points) <= 2:
         return points[0]
     lats, lngs = zip(*points, strict=True)
     median = (median_low(lats), median_low(lngs))
-    return min(points, key=lambda point: math.dist(point, median))
+    return min(points, key=partial(math.dist, median))
 
 
-def remove_outliers(points: Sequence[Coordinates]) -> list[Coordinates]:
+def remove_outliers(points: Sequence[Point]) -> list[Point]:
     """Return the points near the center of a compact set, such as a postcode."""
     center = get_central_point(points)
     distances = [math.dist(point, center) for point in points]
@@ -34,13 +38,11 @@ def remove_outliers(points: Sequence[Coordinates]) -> list[Coordinates]:
     return [point for point, distance in zip(points, distances, strict=True) if distance <= limit]
 
 
-def cluster_points(points: Collection[Coordinates], cell_degrees: float) -> list[set[Coordinates]]:
+def cluster_points(points: set[Point], cell_degrees: float) -> list[set[Point]]:
     """Split `points` into groups that an empty grid cell separates, largest first."""
-    if len(points) == 1:
-        return [set(points)]
-    cells: dict[tuple[float, float], set[Coordinates]] = defaultdict(set)
+    cells: dict[tuple[float, float], set[Point]] = defaultdict(set)
     for point in points:
-        cells[point.lat // cell_degrees, point.lng // cell_degrees].add(point)
+        cells[point[0] // cell_degrees, point[1] // cell_degrees].add(point)
     clusters = []
     while cells:
         cell, cluster = cells.popitem()

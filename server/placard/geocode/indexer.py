@@ -9,14 +9,12 @@ from sqlalchemy import Connection, delete, select, text
 from placard.areas.catalog import AREAS_BY_ID
 from placard.geocode.entries import (
     Entry,
-    LocatedAddress,
     create_area_entry,
     create_postcode_entries,
     create_street_entries,
     create_town_entries,
 )
 from placard.geocode.models import GeocodeEntry
-from placard.geometry import Coordinates
 from placard.ingestion.changes import PlaceChanges
 from placard.models import Place
 
@@ -47,7 +45,7 @@ def refresh_geocode_entries(connection: Connection, changes: PlaceChanges) -> No
         )
     )
     addresses = [
-        LocatedAddress(street_address, locality, postcode, Coordinates(lat, lng))
+        (street_address, locality, postcode, (lat, lng))
         for street_address, locality, postcode, lat, lng in rows.all()
         if lat is not None and lng is not None
     ]

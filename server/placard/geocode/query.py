@@ -9,7 +9,7 @@ from placard.geocode.addresses import (
     HOUSE_NUMBER,
     TERMINAL_STREET_TYPES,
     US_POSTCODE,
-    HouseNumber,
+    format_house_number,
     remove_units,
 )
 from placard.text import (
@@ -34,7 +34,7 @@ class Reading:
     """One interpretation of a query: a name, possibly followed by words that say where it is."""
 
     typed_words: tuple[str, ...]
-    house_number: HouseNumber | None = None
+    house_number: str | None = None
     is_postcode: bool = False
     postcode_unit: str = ""
 
@@ -95,7 +95,7 @@ def parse_query(query: str) -> list[Reading]:
         readings.append(Reading(("".join(words),)))  # "o hare", "so ho"
     if number := HOUSE_NUMBER.search(text):
         street_words = normalize_text(text[number.end() :]).split()
-        address = Reading(tuple(street_words), HouseNumber(number[1], number[2]))
+        address = Reading(tuple(street_words), format_house_number(number))
         # In "w 57" and "57 st" the number is the name of the street.
         follows_direction = normalize_address(text[: number.start()]) in DIRECTIONS
         if not follows_direction and " ".join(address.words) not in TERMINAL_STREET_TYPES:

@@ -4,6 +4,7 @@ from collections.abc import Iterable, Mapping
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.enums import Country
+from placard.geocode.addresses import get_house_number_value
 from placard.geocode.extents import are_boxes_adjacent, merge_boxes
 from placard.geocode.query import Reading
 from placard.geocode.repository import Candidate
@@ -20,7 +21,7 @@ def locate_point(
 ) -> Candidate | None:
     """Narrow `candidate` to the address or full postcode in `reading`, if `points` has it."""
     if reading.house_number and points:
-        number = reading.house_number.get_value(candidate.locality)
+        number = get_house_number_value(reading.house_number, candidate.locality)
         label = min(points, key=lambda label: abs(int(label) - number))
         difference = abs(int(label) - number)
         if difference > MAX_HOUSE_NUMBER_DIFFERENCE[AREAS_BY_ID[candidate.area_id].country]:

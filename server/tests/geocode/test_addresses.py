@@ -19,7 +19,7 @@ from placard.geocode.addresses import format_street_name, parse_street_address
         ("350C Tottenham Court Road, Fitzrovia", "Tottenham Court Road", "350"),
         ("Ground Floor 50 Frith Street", "Frith Street", "50"),
         ("Unit 14, 14-17 Barton Arcade", "Barton Arcade", "14-17"),
-        ("Unit 7 Alder Park, Monsall Road", "Monsall Road", "None"),
+        ("Unit 7 Alder Park, Monsall Road", "Monsall Road", None),
         ("134 Golders Green Road London", "Golders Green Road", "134"),
         ("12, High Street", "High Street", "12"),
     ],
@@ -27,7 +27,7 @@ from placard.geocode.addresses import format_street_name, parse_street_address
 def test_street_and_number_are_found(street_address, expected_street, expected_number):
     street, number = parse_street_address(street_address)
 
-    assert (street.name, str(number)) == (expected_street, expected_number)
+    assert (street.name, number) == (expected_street, expected_number)
 
 
 @pytest.mark.parametrize("street_address", ["", "Terminal 4", "12 - 14", "Juniper Shopping Mall"])
