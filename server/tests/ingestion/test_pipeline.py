@@ -6,15 +6,11 @@ from placard.ingestion.locking import SourceLockedError, lock_source
 from placard.ingestion.pipeline import IngestOptions, ingest_source
 from placard.ingestion.source import FeedError
 from placard.models import Area
-from tests.support.database import fetch_places, fetch_rows
+from tests.support.database import fetch_lock_pids, fetch_places, fetch_rows
 from tests.support.fake_source import FakeFeed, create_fake_source
 from tests.support.places import create_place_record
 
 SCHEDULED = IngestOptions(skip_unchanged=True)
-SELECT_LOCK_HOLDERS = text("""
-    SELECT DISTINCT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database
-    WHERE locktype = 'advisory' AND datname = current_database()
-""")
 
 
 def ingest_feeds(engine, *feeds, options=SCHEDULED):
@@ -138,13 +134,12 @@ class TestLock:
         with pytest.raises(ZeroDivisionError), lock_source(engine, "fsa"):
             raise ZeroDivisionError
 
-        with engine.connect() as connection:
-            assert connection.scalars(SELECT_LOCK_HOLDERS).all() == []
+        assert fetch_lock_pids(engine) == []
 
     def test_lost_connection_ends_the_run_because_the_lock_is_gone(self, engine):
         def generate_records():
             with engine.connect() as connection:
-                pid = connection.scalars(SELECT_LOCK_HOLDERS).one()
+                [pid] = fetch_lock_pids(engine)
                 connection.execute(text("SELECT pg_terminate_backend(:pid, 5000)"), {"pid": pid})
             yield create_place_record()
 

@@ -1,6 +1,6 @@
 """Reads of the stored data, for assertions."""
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from placard.models import Area, Inspection, Place, Violation
 
@@ -17,3 +17,13 @@ def fetch_places(engine):
 def fetch_snapshot(engine):
     """Return every row that a load writes and the API reads."""
     return [fetch_rows(engine, model) for model in (Area, Place, Inspection, Violation)]
+
+
+def fetch_lock_pids(engine, condition="locktype = 'advisory'"):
+    """Return the server processes with a lock in this database that meets the SQL `condition`."""
+    query = f"""
+        SELECT DISTINCT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database
+        WHERE datname = current_database() AND {condition}
+    """
+    with engine.connect() as connection:
+        return connection.scalars(text(query)).all()
