@@ -4,6 +4,8 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import ArgumentError
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.config import Settings
@@ -32,8 +34,11 @@ def ingest_boundaries(
     ] = False,
 ) -> None:
     """Download and load neighborhood boundaries, and assign places to them."""
-    layers_by_area = _select_layers(input_directory)
-    engine = create_job_engine(Settings())
+    try:
+        all_layers, engine = define_layers(BoundarySettings()), create_job_engine(Settings())
+    except (ArgumentError, ValidationError) as error:
+        raise typer.BadParameter(describe_failure(error)) from error
+    layers_by_area = _select_layers(all_layers, input_directory)
     has_failure = False
     with create_http_client() as client:
         for area_id, layers in layers_by_area.items():
@@ -55,8 +60,9 @@ def ingest_boundaries(
         raise typer.Exit(1)
 
 
-def _select_layers(input_directory: Path | None) -> dict[str, list[Layer]]:
-    layers_by_area = define_layers(BoundarySettings())
+def _select_layers(
+    layers_by_area: dict[str, list[Layer]], input_directory: Path | None
+) -> dict[str, list[Layer]]:
     if input_directory is None:
         return layers_by_area
     selected = {

@@ -42,3 +42,12 @@ def test_directory_without_boundary_files_is_refused(run_command):
 
     assert result.exit_code == 2
     assert "--input-directory" in result.stderr
+
+
+def test_invalid_ward_edition_is_named(run_command, monkeypatch):
+    monkeypatch.setenv("ONS_WARDS_EDITION", "May 2026")
+
+    result = run_command()
+
+    assert result.exit_code == 2
+    assert "ONS_WARDS_EDITION" in result.stderr
