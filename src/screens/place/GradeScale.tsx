@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { Typography } from '../../components/Typography';
@@ -5,9 +6,7 @@ import type { Area } from '../../services/api/types';
 import { useThemeColors } from '../../theme/colors';
 import { VERDICT_STYLES } from '../../theme/verdictStyles';
 
-const INACTIVE_STEP_OPACITY = 0.25;
-
-interface GradeScaleProps {
+export interface GradeScaleProps {
   scale: Area['scale'];
   /** Null for a grade that is not on the scale. */
   stepIndex: number | null;
@@ -30,10 +29,9 @@ export function GradeScale({ scale, stepIndex }: GradeScaleProps) {
         return (
           <View key={step.label} className="flex-1 gap-1">
             <View
-              className="h-2 rounded-full"
+              className={clsx('h-2 rounded-full', !isCurrent && 'opacity-25')}
               style={{
                 backgroundColor: colors[VERDICT_STYLES[step.verdict].fill],
-                opacity: isCurrent ? 1 : INACTIVE_STEP_OPACITY,
               }}
             />
             <Typography

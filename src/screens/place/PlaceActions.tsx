@@ -1,0 +1,34 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import type { RootScreenProps } from '../../navigation/types';
+import type { PlaceSummary } from '../../services/api/types';
+import { getCoordinates } from './placeLocation';
+
+interface PlaceActionsProps {
+  place: PlaceSummary;
+  navigation: RootScreenProps<'PlaceDetail'>['navigation'];
+}
+
+export function PlaceActions({ place, navigation }: PlaceActionsProps) {
+  const coordinates = getCoordinates(place);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {coordinates && (
+        <ActionButton
+          label="Open in Map"
+          variant="secondary"
+          icon={MapIcon}
+          className="grow"
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Map',
+              params: { focusPlace: { id: place.id, ...coordinates } },
+            })
+          }
+        />
+      )}
+    </View>
+  );
+}
