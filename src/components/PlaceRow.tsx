@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useDistanceFormatter } from '../hooks/useDistanceFormatter';
 import type { PlaceSummary } from '../services/api/types';
+import type { TextVariant } from '../theme/textVariants';
 import { formatDate, formatRelativeAge, isOldInspection } from '../utils/dates';
 import { VERDICT_LABELS } from '../utils/labels';
 import {
@@ -30,6 +31,7 @@ export interface PlaceRowContentProps {
   note?: string;
   distanceMeters?: number;
   highlightRanges?: readonly TextRange[];
+  subtitleHighlightRanges?: readonly TextRange[];
 }
 
 interface PlaceRowText {
@@ -77,9 +79,25 @@ export function usePlaceRowText({
   return { note: fullNote, isOld, distance, accessibilityLabel };
 }
 
+function renderHighlights(
+  text: string,
+  ranges: readonly TextRange[] | undefined,
+  variant: TextVariant,
+): ReactNode {
+  return splitByRanges(text, ranges ?? []).map((segment, index) =>
+    segment.isHighlighted ? (
+      <Typography key={index} variant={variant} color="primary">
+        {segment.text}
+      </Typography>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
 /** The row without padding, divider or press handling, for cards and swipeable rows. */
 export function PlaceRowContent(props: PlaceRowContentProps) {
-  const { place, subtitle, highlightRanges = [] } = props;
+  const { place, subtitle, highlightRanges, subtitleHighlightRanges } = props;
   const { note, isOld, distance } = usePlaceRowText(props);
   return (
     <View className="flex-row items-center gap-3.5">
@@ -87,16 +105,7 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
           <Typography variant="name" numberOfLines={3} className="flex-1">
-            {splitByRanges(place.name, highlightRanges).map(
-              ({ text, isHighlighted }, index) =>
-                isHighlighted ? (
-                  <Typography key={index} variant="name" color="primary">
-                    {text}
-                  </Typography>
-                ) : (
-                  text
-                ),
-            )}
+            {renderHighlights(place.name, highlightRanges, 'name')}
           </Typography>
           {distance ? (
             <Typography variant="captionMedium" color="textMuted">
@@ -111,7 +120,11 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
             numberOfLines={2}
             className="-mt-px"
           >
-            {subtitle}
+            {renderHighlights(
+              subtitle,
+              subtitleHighlightRanges,
+              'captionStrong',
+            )}
           </Typography>
         ) : null}
         <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">

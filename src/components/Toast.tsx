@@ -1,10 +1,13 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
+import { useKeyboardInset } from '../hooks/useKeyboardInset';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { shadows } from '../theme/shadows';
 import type { Action } from './ActionButton';
 import { Typography } from './Typography';
+
+const KEYBOARD_GAP = 12;
 
 export interface ToastContent {
   message: string;
@@ -16,7 +19,7 @@ export function Toast({
   action,
   onDismiss,
 }: ToastContent & { onDismiss(): void }) {
-  const bottom = useTabBarInset();
+  const bottom = Math.max(useTabBarInset(), useKeyboardInset() + KEYBOARD_GAP);
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}

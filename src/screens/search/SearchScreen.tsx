@@ -1,87 +1,170 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  View,
+  type TextInput,
+} from 'react-native';
 
-import { PlaceRow } from '../../components/PlaceRow';
+import { Notice } from '../../components/Notice';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SearchField } from '../../components/SearchField';
-import { PlaceRowSkeletons } from '../../components/Skeleton';
-import { RequestErrorView, StateView } from '../../components/StateView';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePlaceSearchQuery } from '../../hooks/usePlaceSearchQuery';
-import { useRetainedData } from '../../hooks/useRetainedData';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecentSearches } from '../../hooks/useRecentSearches';
 import type { TabScreenProps } from '../../navigation/types';
-import { joinParts } from '../../utils/text';
+import type { Area } from '../../services/api/types';
+import { AreaPicker } from './AreaPicker';
+import { NearMeList } from './NearMeList';
+import { NearMePill } from './NearMePill';
+import { getQueryHint, normalizeQuery } from './queryText';
+import { RecentSearchPills } from './RecentSearchPills';
+import { SearchResults } from './SearchResults';
 
-const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 300;
 
-export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
-  const searchQuery = usePlaceSearchQuery(
-    query.length >= MIN_QUERY_LENGTH ? { q: query } : null,
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
+function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled || Platform.OS !== 'android') {
+        return;
+      }
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [isEnabled, onBack]),
   );
-  const results = useRetainedData(searchQuery);
-  const paddingBottom = useTabBarInset();
-  const openPlace = useCallback(
-    (placeId: string) => navigation.navigate('PlaceDetail', { placeId }),
-    [navigation],
+}
+
+export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [text, setText] = useState('');
+  const [area, setArea] = useState<Area | null>(null);
+  const [isNearMeSelected, setIsNearMeSelected] = useState(false);
+  const hasLocation = usePermission('location').status === 'granted';
+  const { addRecentSearch } = useRecentSearches();
+
+  const typedQuery = normalizeQuery(text);
+  const hint = getQueryHint(typedQuery);
+  const query = useDebouncedValue(hint ? null : typedQuery, DEBOUNCE_MS);
+  const isSearching = typedQuery !== '';
+  const isNearMe = isNearMeSelected && hasLocation;
+
+  const clearText = useCallback(() => setText(''), []);
+  useAndroidBack(isSearching, clearText);
+
+  const shouldFocus = route.params?.shouldFocus;
+  useFocusEffect(
+    useCallback(() => {
+      if (shouldFocus) {
+        clearText();
+        inputRef.current?.focus();
+        navigation.setParams({ shouldFocus: undefined });
+      }
+    }, [shouldFocus, clearText, navigation]),
   );
 
-  function renderEmptyState(): ReactElement | null {
-    if (searchQuery.isLoading) {
-      return <PlaceRowSkeletons />;
-    }
-    if (searchQuery.isError) {
+  const openPlace = useCallback(
+    (placeId: string) => {
+      Keyboard.dismiss();
+      if (query !== null) {
+        void addRecentSearch(query);
+      }
+      navigation.navigate('PlaceDetail', { placeId });
+    },
+    [query, addRecentSearch, navigation],
+  );
+
+  function selectArea(nextArea: Area | null): void {
+    setArea(nextArea);
+    setIsNearMeSelected(false);
+  }
+
+  function renderContent(): ReactElement {
+    if (!isSearching) {
       return (
-        <RequestErrorView
-          error={searchQuery.error}
-          onRetry={searchQuery.refetch}
+        <NearMeList
+          header={<RecentSearchPills onSelectQuery={setText} />}
+          onOpenPlace={openPlace}
+          onSelectArea={nextArea => {
+            selectArea(nextArea);
+            inputRef.current?.focus();
+          }}
         />
       );
     }
-    return results ? (
-      <StateView
-        icon={SearchX}
-        title="No places found"
-        message="Check the spelling, or try fewer words."
-        action={{ label: 'Clear search', onPress: () => setText('') }}
+    if (hint) {
+      return <Notice className="mx-5 mt-2">{hint}</Notice>;
+    }
+    return (
+      <SearchResults
+        query={query}
+        area={area}
+        isNearMe={isNearMe}
+        onOpenPlace={openPlace}
+        onSearchAllAreas={() => selectArea(null)}
+        onClearQuery={clearText}
       />
-    ) : null;
+    );
   }
 
   return (
-    <ScreenContainer>
-      <View className="gap-2.5 px-5 pb-1">
-        <ScreenTitle
-          title="Placard"
-          subtitle="Know the kitchen before you order."
-        />
-        <SearchField
-          label="Restaurant, cafe or takeaway"
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
-      <FlashList
-        data={results?.places}
-        keyExtractor={place => place.id}
-        renderItem={({ item }) => (
-          <PlaceRow
-            place={item}
-            subtitle={joinParts([item.streetAddress, item.areaName])}
-            onPress={openPlace}
-          />
-        )}
-        ListEmptyComponent={renderEmptyState()}
-        contentContainerStyle={{ paddingBottom }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
-    </ScreenContainer>
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+      <ScreenContainer>
+        <View className="gap-2 px-5">
+          {!isSearching && (
+            <ScreenTitle
+              title="Placard"
+              subtitle="Know the kitchen before you order."
+              accessory={
+                <AreaPicker
+                  area={area}
+                  onSelectArea={selectArea}
+                  isSelected={area !== null}
+                  icon={MapPin}
+                />
+              }
+            />
+          )}
+          <View className={isSearching ? 'pt-1' : 'pb-2 pt-0.5'}>
+            <SearchField
+              ref={inputRef}
+              label="Restaurant, cafe or takeaway"
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={() => !hint && addRecentSearch(typedQuery)}
+            />
+          </View>
+          {isSearching && (
+            <View className="flex-row flex-wrap gap-x-2 pb-0.5">
+              <AreaPicker
+                area={area}
+                onSelectArea={selectArea}
+                isSelected={!isNearMe}
+              />
+              <NearMePill
+                isSelected={isNearMe}
+                onChange={setIsNearMeSelected}
+              />
+            </View>
+          )}
+        </View>
+        {renderContent()}
+      </ScreenContainer>
+    </KeyboardAvoidingView>
   );
 }
