@@ -25,14 +25,16 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import type { TabScreenProps } from '../../navigation/types';
 import type { Area } from '../../services/api/types';
+import {
+  getQueryHint,
+  normalizeQuery,
+  QUERY_DEBOUNCE_MS,
+} from '../../utils/queryText';
 import { AreaPicker } from './AreaPicker';
 import { NearMeList } from './NearMeList';
 import { NearMePill } from './NearMePill';
-import { getQueryHint, normalizeQuery } from './queryText';
 import { RecentSearchPills } from './RecentSearchPills';
 import { SearchResults } from './SearchResults';
-
-const DEBOUNCE_MS = 300;
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
@@ -60,7 +62,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
 
   const typedQuery = normalizeQuery(text);
   const hint = getQueryHint(typedQuery);
-  const query = useDebouncedValue(hint ? null : typedQuery, DEBOUNCE_MS);
+  const query = useDebouncedValue(hint ? null : typedQuery, QUERY_DEBOUNCE_MS);
   const isSearching = typedQuery !== '';
   const isNearMe = isNearMeSelected && hasLocation;
 

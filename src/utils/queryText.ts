@@ -1,3 +1,5 @@
+export const QUERY_DEBOUNCE_MS = 300;
+
 /** The API's limits for `q`, in code points. */
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
