@@ -5,6 +5,7 @@ from contextlib import suppress
 from datetime import date
 from functools import lru_cache
 
+from placard.casing import capitalize_name
 from placard.geometry import Coordinates
 from placard.text import collapse_whitespace
 
@@ -76,10 +77,7 @@ def parse_zip_code(text: str) -> str | None:
 @lru_cache(maxsize=4096)
 def format_locality(text: str) -> str | None:
     """Give each town one spelling, whether the feed writes SEATTLE, seattle or Seattle."""
-    locality = clean_text(text).strip(" .,;/")
-    if locality.isupper() or locality.islower():
-        locality = re.sub(r"[\w'’]+", lambda word: word[0].capitalize(), locality)
-    return locality or None
+    return capitalize_name(clean_text(text).strip(" .,;/")) or None
 
 
 def select_alternative_names(name: str, *candidates: str) -> tuple[str, ...]:
