@@ -13,6 +13,8 @@ from typing import IO
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.source import FeedError
 
+# Socrata also exports with semicolons, for European spreadsheets, and with tabs.
+DELIMITERS = ",;\t"
 # Appended to the input as a line. A file that ends inside a quoted field swallows it.
 END_MARKER = "\0end of file"
 
@@ -29,7 +31,7 @@ class CsvLayout:
     """With `date_column`, identifies the place and visit of a row with a wrong field count."""
     date_column: str | None = None
     encoding: str = "utf-8-sig"
-    dialect: type[csv.Dialect] = csv.excel
+    has_quoting: bool = True
     max_row_line_count: int = 10
     """A longer row has swallowed others after a stray quote. Raise it for free-text columns."""
     realign_row: Callable[[list[str], list[str]], list[str] | None] | None = None
@@ -48,9 +50,16 @@ def read_csv_stream(
 ) -> Iterator[Row]:
     """Yield the values of `layout.columns`, skipping rows that have a wrong field count."""
     with io.TextIOWrapper(open_stream(), layout.encoding, errors="replace", newline="") as file:
-        reader = csv.reader(chain(file, [END_MARKER]), layout.dialect)
+        header_line = next(filter(str.strip, file), "")
+        if not header_line:
+            raise FeedError(f"{file_name} is empty")
+        delimiter = max(DELIMITERS, key=header_line.count)
+        lines = chain([header_line], file, [END_MARKER])
+        reader = csv.reader(
+            lines, delimiter=delimiter, quotechar='"' if layout.has_quoting else None
+        )
         try:
-            header = next(row for row in reader if row)
+            header = next(reader)
             indexes = _find_column_indexes(header, layout.columns, file_name)
             select_values = itemgetter(*indexes.values())
             field_count, line_number = len(header), reader.line_num
@@ -103,8 +112,8 @@ def _normalize_column_name(name: str) -> str:
 def _find_column_indexes(
     header: Sequence[str], columns: Sequence[str], file_name: str
 ) -> dict[str, int]:
-    if header == [END_MARKER]:
-        raise FeedError(f"{file_name} is empty")
+    if END_MARKER in header[-1]:
+        raise FeedError(f"{file_name} is truncated: its header is incomplete")
     if header[0].lstrip().startswith("<"):
         raise FeedError(f"{file_name} is an HTML page, not CSV")
     names = [_normalize_column_name(name) for name in header]

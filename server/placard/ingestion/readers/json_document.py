@@ -59,5 +59,5 @@ def validate_structure(document_name: str) -> Iterator[None]:
     """Raise `FeedError` when the block fails on a missing key or a wrong type in parsed JSON."""
     try:
         yield
-    except (AttributeError, LookupError, TypeError, ValueError) as error:
+    except (AttributeError, LookupError, OverflowError, TypeError, ValueError) as error:
         raise FeedError(f"{document_name}: unexpected JSON structure: {error!r}") from error

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from contextlib import suppress
 from datetime import date
 
-from placard.ingestion.readers.values import parse_date
+from placard.ingestion.readers.values import parse_date, parse_key
 from placard.ingestion.records import ParseReport, PlaceRecord
 from placard.ingestion.source import FeedError
 
@@ -36,7 +36,8 @@ class RejectedRows:
             with suppress(ValueError):
                 dates.append(parse_date(text))
         row_date = max(dates, default=date.max)
-        key = key.strip()
+        with suppress(ValueError):
+            key = parse_key(key)
         self._newest_dates_by_key[key] = max(row_date, self._newest_dates_by_key.get(key, row_date))
 
     def check_limit(self, row_count: int) -> None:

@@ -10,7 +10,9 @@ from placard.geometry import Coordinates
 from placard.text import collapse_whitespace
 
 US_DATE = re.compile(r"(\d{1,2})/(\d{1,2})/(\d{4})\b")
-ZIP_CODE = re.compile(r"(\d{5})(?:-?\d{4}|-)?")
+KEY = re.compile(r"[\w-]+", re.ASCII)
+FORMATTED_NUMBER = re.compile(r"(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.0+)?", re.ASCII)
+ZIP_CODE = re.compile(r"(\d{5})(?:-?\d{4}|-|\.0+)?")
 ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d(?!\d)")
 # A portal's export can group thousands, or write a decimal comma.
 SCORE = re.compile(r"(-?\d{1,4}|\d,(?!000)\d{3})(?:[.,]0*)?")
@@ -25,6 +27,18 @@ def clean_text(text: str) -> str:
 def clean_label(text: str) -> str:
     """`clean_text` for a column with few distinct values, which then share one string each."""
     return clean_text(text)
+
+
+def parse_key(text: str) -> str:
+    """Parse an identifier. A portal may format a numeric one as 40,829,150 or 40829150.00."""
+    if text.isascii() and text.isalnum():
+        return text
+    key = text.strip()
+    if FORMATTED_NUMBER.fullmatch(key):
+        return key.partition(".")[0].replace(",", "")
+    if KEY.fullmatch(key):
+        return key
+    raise ValueError("invalid key")
 
 
 def parse_required_text(text: str, field_name: str) -> str:
@@ -61,11 +75,11 @@ def parse_coordinates(lat: object, lng: object) -> Coordinates | None:
     """Return None for a missing or invalid point, and for 0, which feeds use for unknown."""
     try:
         # A portal's browser export writes decimal commas under some locales.
-        point = Coordinates(float(str(lat).replace(",", ".")), float(str(lng).replace(",", ".")))
+        latitude, longitude = float(str(lat).replace(",", ".")), float(str(lng).replace(",", "."))
     except ValueError:
         return None
-    is_valid = 0 < abs(point.lat) <= 90 and abs(point.lng) <= 180
-    return point if is_valid else None
+    is_valid = latitude != 0 and -90 <= latitude <= 90 and -180 <= longitude <= 180
+    return Coordinates(latitude, longitude) if is_valid else None
 
 
 def parse_zip_code(text: str) -> str | None:
@@ -82,6 +96,8 @@ def format_locality(text: str) -> str | None:
 
 def select_alternative_names(name: str, *candidates: str) -> tuple[str, ...]:
     """Return the distinct, non-empty `candidates` that differ from `name`, in sorted order."""
+    if candidates == (name,):
+        return ()
     names_by_folded_name = {text.casefold(): text for text in sorted(map(clean_text, candidates))}
     return tuple(
         text for folded, text in names_by_folded_name.items() if text and folded != name.casefold()

@@ -8,7 +8,7 @@ from typing import Generic, NamedTuple, TypeVar
 
 from placard.ingestion.readers.csv_table import CsvLayout, Row
 from placard.ingestion.readers.rejections import RejectedRows
-from placard.ingestion.readers.values import parse_required_text
+from placard.ingestion.readers.values import parse_key
 from placard.ingestion.records import ViolationRecord
 
 VisitT = TypeVar("VisitT")
@@ -59,7 +59,7 @@ def group_violation_rows(
         violations = violations_by_visit_values.get(visit_values)
         if violations is None:
             try:
-                key = parse_required_text(row[0], layout.visit_columns[0])
+                key = parse_key(row[0])
                 visit = parse_visit(*visit_values[1:])
             except ValueError as error:
                 rejected_rows.add_row(str(error), key=row[0], date_text=row[1])

@@ -18,6 +18,7 @@ from placard.ingestion.readers.values import (
     format_locality,
     parse_coordinates,
     parse_date,
+    parse_key,
     parse_required_text,
     parse_score,
     parse_zip_code,
@@ -69,7 +70,7 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     visits_by_facility_id: defaultdict[str, set[Visit]] = defaultdict(set)
     for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
         try:
-            facility_id = parse_required_text(row[0], "facility_id")
+            facility_id = parse_key(row[0])
             visit = _parse_visit(row)
         except ValueError as error:
             rejected_rows.add_row(str(error), key=row[0], date_text=row[1])

@@ -1,13 +1,13 @@
 """The kinds of business that each source's own types map to."""
 
 import re
-from enum import Enum
+from enum import StrEnum
 
 from placard.enums import Category
 from placard.text import normalize_text
 
 
-class BusinessType(Enum):
+class BusinessType(StrEnum):
     RESTAURANT = "restaurant"
     CAFE = "cafe"
     TAKEAWAY = "takeaway"

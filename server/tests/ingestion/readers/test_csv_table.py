@@ -38,6 +38,8 @@ def read_rows(tmp_path, rejected_rows):
     [
         pytest.param(f"\ufeff{HEADER}{ROW}", id="byte order mark"),
         pytest.param(f"{HEADER}{ROW}".replace("\n", "\r\n"), id="CRLF"),
+        pytest.param(f"{HEADER}{ROW}".replace(",", ";"), id="semicolons"),
+        pytest.param(f"{HEADER}{ROW}".replace(",", "\t"), id="tabs"),
         pytest.param(f"{HEADER}{ROW}".rstrip(), id="no final line break"),
         pytest.param(f"\n{HEADER}\n{ROW}  \n,,,\n", id="blank rows"),
         pytest.param(f"Name, Permit  ID ,VISIT DATE,Note\n{ROW}", id="display names"),
@@ -53,6 +55,7 @@ def test_reads_portal_variant(read_rows, report, text):
     ("text", "expected_message"),
     [
         ("", "is empty"),
+        ('"name","perm', "its header is incomplete"),
         (HEADER, "has no records"),
         ("<html>\n<title>504</title>\n", "is an HTML page"),
         (HEADER.replace("permit_id", "permit") + ROW, "lacks required columns: permit_id"),

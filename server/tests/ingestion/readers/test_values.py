@@ -32,6 +32,17 @@ def test_rejects_score_that_is_not_a_small_whole_number(text):
         values.parse_score(text)
 
 
+@pytest.mark.parametrize("text", ["9000001", " 9000001 ", "9,000,001", "9000001.000000"])
+def test_numeric_key_does_not_depend_on_formatting(text):
+    assert values.parse_key(text) == "9000001"
+
+
+@pytest.mark.parametrize("text", ["", "n/a", "9.000001e6", "PR 1"])
+def test_rejects_key_that_cannot_be_part_of_a_place_id(text):
+    with pytest.raises(ValueError, match="invalid key"):
+        values.parse_key(text)
+
+
 def test_parses_coordinates_with_decimal_commas():
     assert values.parse_coordinates("40,7148", "-73,9853") == (40.7148, -73.9853)
 

@@ -14,7 +14,7 @@ from rapidfuzz.distance import Indel
 from placard.grading.passfail import CHICAGO_RULES
 from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_file
 from placard.ingestion.readers.rejections import RejectedRows
-from placard.ingestion.readers.values import clean_text, parse_date, parse_required_text
+from placard.ingestion.readers.values import clean_text, parse_date, parse_key, parse_required_text
 from placard.ingestion.records import InspectionRecord
 from placard.ingestion.sources.chicago.violations import parse_violations
 from placard.text import normalize_text
@@ -77,7 +77,7 @@ def read_visits(path: Path, rejected_rows: RejectedRows) -> list[Visit]:
         try:
             inspection = _parse_inspection(date_text, type_text, result, violations)
             license_number = _parse_number(license_text.strip() or "0", "license number")
-            inspection_id = _parse_number(id_text.strip(), "inspection ID")
+            inspection_id = _parse_number(id_text, "inspection ID")
         except ValueError as error:
             rejected_rows.add_row(str(error), license_text, date_text)
             rejected_rows.add_key(get_identity(premises), [date_text])
@@ -119,9 +119,10 @@ def create_record_id(identity: str, license_numbers: set[int]) -> str:
 
 
 def _parse_number(text: str, field_name: str) -> int:
-    if not text.isdecimal():
-        raise ValueError(f"invalid {field_name}")
-    return int(text)
+    try:
+        return int(text if text.isdecimal() else parse_key(text))
+    except ValueError:
+        raise ValueError(f"invalid {field_name}") from None
 
 
 def _parse_inspection(

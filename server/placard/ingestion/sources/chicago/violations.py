@@ -12,7 +12,7 @@ from placard.ingestion.readers.values import clean_text
 from placard.ingestion.records import ViolationRecord
 
 ITEM_SEPARATOR = " | "
-COMMENT_SEPARATOR = "- Comments:"
+COMMENT_SEPARATOR = "Comments:"
 HEADING = re.compile(r"\s*(\d{1,2})\. +(\S.*)", re.DOTALL)
 # The city renumbered its code on this date. Since then, only the comment states the severity.
 RENUMBERING_DATE = date(2018, 7, 1)
@@ -40,4 +40,4 @@ def _parse_heading(
         return None
     code, title = match.groups()
     critical = int(code) <= MAX_LEGACY_CRITICAL_CODE if is_legacy else is_priority
-    return ViolationRecord(code, clean_text(title), critical)
+    return ViolationRecord(code, clean_text(title).rstrip(" -–"), critical)

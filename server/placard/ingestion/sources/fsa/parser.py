@@ -70,7 +70,7 @@ def parse_authority_file(path: Path, authority_name: str, report: ParseReport) -
     for establishment in establishments:
         try:
             place = _parse_establishment(establishment, authority_name, report)
-        except (AttributeError, KeyError, TypeError, ValueError) as error:
+        except (AttributeError, KeyError, OverflowError, TypeError, ValueError) as error:
             rejected_rows.add_row(f"invalid record ({type(error).__name__})")
             continue
         if place:

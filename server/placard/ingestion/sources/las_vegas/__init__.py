@@ -17,6 +17,7 @@ from placard.ingestion.readers.values import (
     format_locality,
     parse_coordinates,
     parse_date,
+    parse_key,
     parse_required_text,
     parse_score,
     parse_zip_code,
@@ -27,7 +28,6 @@ from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord
 from placard.ingestion.source import FeedError
 from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
 from placard.ingestion.sources.common import add_unique_place, create_us_source, look_up_value
-from placard.ingestion.sources.las_vegas.dialect import SemicolonDialect, realign_establishment_row
 from placard.ingestion.sources.las_vegas.inspections import (
     INSPECTIONS_TABLE,
     REINSPECTION,
@@ -35,6 +35,7 @@ from placard.ingestion.sources.las_vegas.inspections import (
     read_visits,
 )
 from placard.ingestion.sources.las_vegas.permit_types import BUSINESS_TYPES
+from placard.ingestion.sources.las_vegas.realignment import realign_establishment_row
 
 ARCHIVE_FILE_NAME = "restaurants.zip"
 ARCHIVE_URL = (
@@ -72,9 +73,7 @@ class Card(NamedTuple):
     demerits: int | None
 
 
-LAYOUT = CsvLayout(
-    Establishment._fields, dialect=SemicolonDialect, realign_row=realign_establishment_row
-)
+LAYOUT = CsvLayout(Establishment._fields, has_quoting=False, realign_row=realign_establishment_row)
 
 
 def fetch_version(client: httpx.Client) -> str | None:
@@ -118,7 +117,7 @@ def _create_place(
     )
     if business_type is BusinessType.NON_PUBLIC:
         return None
-    permit_number = parse_required_text(establishment.permit_number, "permit_number")
+    permit_number = parse_key(establishment.permit_number)
     venue_name = NAME_NOTE.sub("", establishment.location_name)
     permit_name = NAME_NOTE.sub("", establishment.restaurant_name).strip()
     name = parse_required_text(permit_name or venue_name, "name")

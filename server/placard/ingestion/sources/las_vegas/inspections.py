@@ -19,7 +19,7 @@ from placard.ingestion.readers.violation_rows import sort_violations
 from placard.ingestion.readers.zip_archive import read_zipped_csv
 from placard.ingestion.records import InspectionRecord, ParseReport, ViolationRecord
 from placard.ingestion.sources.common import look_up_value
-from placard.ingestion.sources.las_vegas.dialect import SemicolonDialect, realign_violation_row
+from placard.ingestion.sources.las_vegas.realignment import realign_violation_row
 
 INSPECTIONS_TABLE = "restaurant_inspections.csv"
 VIOLATIONS_TABLE = "restaurant_violations.csv"
@@ -37,11 +37,11 @@ INSPECTIONS_LAYOUT = CsvLayout(
     ),
     key_column="permit_number",
     date_column="inspection_date",
-    dialect=SemicolonDialect,
+    has_quoting=False,
 )
 VIOLATIONS_LAYOUT = CsvLayout(
     ("violation_id", "violation_code", "violation_demerits", "violation_description"),
-    dialect=SemicolonDialect,
+    has_quoting=False,
     realign_row=realign_violation_row,
 )
 REINSPECTION = "Re-inspection"

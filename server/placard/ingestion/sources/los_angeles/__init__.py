@@ -17,7 +17,7 @@ from placard.ingestion.readers.values import (
     format_locality,
     parse_coordinates,
     parse_date,
-    parse_required_text,
+    parse_key,
     parse_score,
     parse_zip_code,
     select_alternative_names,
@@ -90,7 +90,7 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     visits_by_permit: defaultdict[str, list[Visit]] = defaultdict(list)
     for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
         try:
-            permit_id = parse_required_text(row[0], "RECORD ID")
+            permit_id = parse_key(row[0])
             visit = _parse_visit(row, violations)
         except ValueError as error:
             rejected_rows.add_row(str(error), key=row[0], date_text=row[1])

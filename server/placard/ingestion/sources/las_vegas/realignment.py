@@ -1,6 +1,5 @@
-"""The district's file format: semicolons without quoting, even where a value contains one."""
+"""Repairing rows whose text contains the delimiter, which the district never escapes."""
 
-import csv
 import re
 from collections.abc import Iterator, Sequence
 from itertools import combinations_with_replacement, islice
@@ -23,11 +22,6 @@ ESTABLISHMENT_VALUE_PATTERNS = {
     "city_id": re.compile(r"(?:-?\d+)?"),
     "record_status": re.compile(r"\d\d"),
 }
-
-
-class SemicolonDialect(csv.excel):
-    delimiter = ";"
-    quoting = csv.QUOTE_NONE
 
 
 def realign_establishment_row(header: list[str], row: list[str]) -> list[str] | None:
