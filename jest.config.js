@@ -12,6 +12,6 @@ module.exports = {
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@react-native|react-native|@react-navigation|@shopify/flash-list|nativewind|standard-navigation)',
+    'node_modules/(?!@react-native|react-native|@react-navigation|@shopify/flash-list|nativewind|standard-navigation|fast-check|pure-rand)',
   ],
 };
