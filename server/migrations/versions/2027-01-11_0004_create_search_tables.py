@@ -32,21 +32,25 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_search_entries_terms"), "search_entries", ["terms"], postgresql_using="gin"
     )
+    # Sampling these is most of the cost of ANALYZE, and generic plans do not use the samples.
+    for column_name in ("name_words", "words", "terms", "address_parts"):
+        op.execute(f"ALTER TABLE search_entries ALTER COLUMN {column_name} SET STATISTICS 0")
     op.create_table(
         "search_names",
         sa.Column("key", TEXT, nullable=False),
         sa.Column("key_length", sa.Integer(), nullable=False),
         sa.Column("name", TEXT, nullable=False),
         sa.Column("reversed_key", TEXT, nullable=False),
+        sa.Column("key_head", TEXT, nullable=False),
         sa.Column("place_count", sa.Integer(), nullable=False),
         sa.Column("priority", sa.SmallInteger(), nullable=False),
         sa.Column("area_ids", postgresql.ARRAY(TEXT), nullable=False),
         sa.PrimaryKeyConstraint("key", "key_length", "name", name=op.f("pk_search_names")),
     )
     op.create_index(
-        op.f("ix_search_names_key_length_reversed_key"),
+        op.f("ix_search_names_key_length_reversed_key_key_head"),
         "search_names",
-        ["key_length", "reversed_key"],
+        ["key_length", "reversed_key", "key_head"],
     )
     op.create_table(
         "search_words",

@@ -11,7 +11,7 @@ from placard.search.words import (
     UNINDEXED_ADDRESS_WORDS,
     get_address_term,
     get_canonical_words,
-    get_name_term,
+    list_name_terms,
     normalize_search_text,
 )
 
@@ -51,7 +51,7 @@ def generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
         canonical_words = get_canonical_words(name.split())
         name_words = " ".join(canonical_words)
         words = name_words + address_words
-        terms = " ".join([*map(get_name_term, canonical_words), address_terms])
+        terms = " ".join([*list_name_terms(canonical_words), address_terms])
         yield Entry(place_id, name, priority, area_id, name_words, words, terms, address_parts)
         priority = shop_priority + ALTERNATIVE_NAME_PRIORITY
 

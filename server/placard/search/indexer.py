@@ -10,7 +10,7 @@ from sqlalchemy import Connection, text
 from placard.ingestion.changes import PlaceChanges
 from placard.search.entries import PLACE_COLUMNS, Entry, generate_entries
 from placard.search.models import SearchEntry
-from placard.search.words import MIN_VOCABULARY_WORD_LENGTH
+from placard.search.words import HEAD_LENGTH, MIN_VOCABULARY_WORD_LENGTH
 
 # Bounds the memory held for places, whatever their number.
 BATCH_PLACE_COUNT = 20_000
@@ -30,8 +30,9 @@ DELETE_NAMES = text(f"""
 """)
 COUNT_ENTRIES = f"""
     INSERT INTO search_names AS stored
-        (key, key_length, name, reversed_key, place_count, priority, area_ids)
-    SELECT key, length(key), name, reverse(key), place_count, priority, area_ids
+        (key, key_length, name, reversed_key, key_head, place_count, priority, area_ids)
+    SELECT key, length(key), name, reverse(key), left(key, {HEAD_LENGTH}),
+           place_count, priority, area_ids
     FROM (
         SELECT replace(name, ' ', '') AS key, name, count(*) AS place_count,
                min(priority) AS priority, array_agg(DISTINCT area_id) AS area_ids

@@ -35,13 +35,15 @@ class SearchName(Base):
     """A distinct `SearchEntry.name`, so that a chain is matched and ranked once."""
 
     __tablename__ = "search_names"
-    __table_args__ = (Index(None, "key_length", "reversed_key"),)
+    __table_args__ = (Index(None, "key_length", "reversed_key", "key_head"),)
 
     key: Mapped[str] = mapped_column(primary_key=True)
     """The name without spaces."""
     key_length: Mapped[int] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(primary_key=True)
     reversed_key: Mapped[str]
+    key_head: Mapped[str]
+    """The first `HEAD_LENGTH` characters of `key`."""
     place_count: Mapped[int]
     priority: Mapped[int] = mapped_column(SmallInteger)
     """The lowest priority among the entries."""

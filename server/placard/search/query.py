@@ -1,9 +1,10 @@
 """The conversion of a typed query into the parameters of the search statements."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Collection, Mapping, Sequence
 from typing import Any, NamedTuple
 
 from placard.search.words import (
+    HEAD_LENGTH,
     TERM_LENGTH,
     UNINDEXED_ADDRESS_WORDS,
     get_address_term,
@@ -11,8 +12,6 @@ from placard.search.words import (
     get_name_term,
     normalize_search_text,
 )
-
-MIN_MISSPELLED_KEY_LENGTH = 3
 
 
 class Spelling(NamedTuple):
@@ -50,22 +49,23 @@ def build_name_parameters(query: str, words: Sequence[str]) -> dict[str, Any]:
     key = "".join(words)
     name = " ".join(words)
     bare_key = name.removeprefix("the ").removesuffix(" the").replace(" ", "")
-    reversed_name = normalize_search_text(" ".join(reversed(query.split())))
+    reversed_key = normalize_search_text(" ".join(reversed(query.split()))).replace(" ", "")
+    equivalent_keys = [bare_key, f"the{bare_key}", f"{bare_key}the", reversed_key]
     first_half, reversed_second_half = split_in_half(key)
-    is_correctable = len(key) >= MIN_MISSPELLED_KEY_LENGTH
+    fragments = {
+        "first_half": first_half,
+        "reversed_second_half": reversed_second_half,
+        "head": key[:HEAD_LENGTH],
+        "reversed_tail": key[HEAD_LENGTH:][::-1],
+    }
     return {
         "name": name,
         "key": key,
         "length": len(key),
-        "equivalent_keys": [
-            bare_key,
-            f"the{bare_key}",
-            f"{bare_key}the",
-            reversed_name.replace(" ", ""),
-        ],
-        "transposed_keys": list_transpositions(key),
-        "first_half": first_half if is_correctable else None,
-        "reversed_half": reversed_second_half if is_correctable else None,
+        "equivalent_keys": _format_array(equivalent_keys),
+        "similar_keys": _format_array(equivalent_keys + list_transpositions(key)),
+        # NULL selects no name: nearly every short name is one edit from two characters.
+        **(fragments if len(key) > HEAD_LENGTH else dict.fromkeys(fragments)),
     }
 
 
@@ -81,45 +81,44 @@ def build_word_parameters(
     words: Sequence[str], spellings_by_word: Mapping[str, Sequence[Spelling]]
 ) -> dict[str, Any]:
     """Return the parameters that match one spelling of every word against names and addresses."""
-    groups = list(spellings_by_word.values())
-    spellings = [spelling for group in groups for spelling in group]
-    word_queries = [" | ".join(map(_format_spelling, group)) for group in groups]
-    name_terms = {get_name_term(word) for spelling in spellings for word in spelling.words}
-    term_queries = [" | ".join(name_terms)]
-    if len(groups) > 1:
-        term_queries += [
-            " | ".join(map(_format_terms, group))
-            for group in groups
-            if all(map(_is_indexed, group))
-        ]
-    split_indexes = range(1, len(words))
+    word_queries, term_queries, name_term_queries, spelled_words = [], [], [], []
+    for spellings in spellings_by_word.values():
+        group_words = [word for spelling in spellings for word in spelling.words]
+        spelled_words += group_words
+        word_queries.append("|".join([_format_words(spelling) for spelling in spellings]))
+        name_terms = "|".join([_format_term(spelling, get_name_term) for spelling in spellings])
+        name_term_queries.append(name_terms)
+        if len(spellings_by_word) > 1 and UNINDEXED_ADDRESS_WORDS.isdisjoint(group_words):
+            address_terms = [_format_term(spelling, get_address_term) for spelling in spellings]
+            term_queries.append("|".join([name_terms, *address_terms]))
+    indexes = range(1, len(words))
+    tails = [" ".join(get_canonical_words(words[index:])) for index in indexes]
     return {
-        "terms": _join_with_and(term_queries) if groups else None,
-        "all_words": _join_with_and(word_queries) if groups else None,
-        "any_word": " | ".join(word_queries) if groups else None,
-        "typed_words": list(spellings_by_word),
-        "spelled_words": [word for spelling in spellings for word in spelling.words],
-        "heads": [" ".join(words[:index]) for index in split_indexes],
-        "tails": [f",{' '.join(get_canonical_words(words[index:]))}," for index in split_indexes],
+        "terms": _join_with_and([*term_queries, "|".join(name_term_queries)]),
+        "all_words": _join_with_and(word_queries),
+        "any_word": "|".join(word_queries) or None,
+        "typed_words": _format_array(spellings_by_word),
+        "spelled_words": _format_array(spelled_words),
+        # Each way to read the query as a name and then an address.
+        "leading_names": _format_array([" ".join(words[:index]) for index in indexes]),
+        "trailing_parts": _format_array([f",{tail}," for tail in tails]),
     }
 
 
-# Normalized words contain no character that the tsquery syntax interprets.
-def _format_spelling(spelling: Spelling) -> str:
-    return " & ".join(spelling.words) + (":*" if spelling.is_prefix else "")
+# Normalized text contains no character that the tsquery syntax or a quoted element interprets.
+def _format_array(values: Collection[str]) -> str:
+    """Return a PostgreSQL array literal, in a fraction of the time that psycopg takes."""
+    return '{"' + '","'.join(values) + '"}' if values else "{}"
 
 
-def _format_terms(spelling: Spelling) -> str:
-    return _join_with_and(
-        [f"{get_name_term(word)} | {get_address_term(word)}" for word in spelling.words]
-    )
+def _format_words(spelling: Spelling) -> str:
+    return "&".join(spelling.words) + (":*" if spelling.is_prefix else "")
 
 
-def _join_with_and(queries: Sequence[str]) -> str:
-    return "(" + ") & (".join(queries) + ")"
+def _format_term(spelling: Spelling, get_term: Callable[[str], str]) -> str:
+    word = max(spelling.words, key=len)
+    return get_term(word) + (":*" if spelling.is_prefix and len(word) < TERM_LENGTH else "")
 
 
-def _is_indexed(spelling: Spelling) -> bool:
-    if spelling.is_prefix:
-        return len(spelling.words[-1]) >= TERM_LENGTH
-    return UNINDEXED_ADDRESS_WORDS.isdisjoint(spelling.words)
+def _join_with_and(queries: Sequence[str]) -> str | None:
+    return "(" + ")&(".join(queries) + ")" if any(queries) else None

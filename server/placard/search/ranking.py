@@ -6,8 +6,8 @@ from placard.search.conditions import (
     HAS_ALL_WORDS,
     HAS_ALL_WORDS_IN_NAME,
     IS_EQUIVALENT_NAME,
-    IS_MISSPELLED_NAME,
     IS_NAME_PREFIX,
+    IS_SIMILAR_NAME,
     format_prefix_test,
 )
 
@@ -46,12 +46,12 @@ SIMILAR_NAME_COST = f"""
          ELSE {Cost.MISSPELLED_SHORT_NAME} END
 """
 IS_WHOLE_NAME_TYPED = "length(ts_delete(name_words, :spelled_words ::text[])) = 0"
-TEXT_AFTER_NAME = "(:tails ::text[])[array_position(:heads ::text[], name)]"
+TEXT_AFTER_NAME = "(:trailing_parts ::text[])[array_position(:leading_names ::text[], name)]"
 EXACT_WORD_COUNT = "length(words) - length(ts_delete(words, :typed_words ::text[]))"
 WORD_MATCH_COST = f"""
     CASE WHEN {HAS_ALL_WORDS_IN_NAME} AND {IS_WHOLE_NAME_TYPED} THEN {Cost.REORDERED_NAME}
          WHEN strpos(address_parts, {TEXT_AFTER_NAME}) > 0 THEN {Cost.NAME_THEN_ADDRESS_PART}
-         WHEN name = ANY(:heads) THEN {Cost.NAME_THEN_ADDRESS_WORDS}
+         WHEN name = ANY(:leading_names) THEN {Cost.NAME_THEN_ADDRESS_WORDS}
          WHEN {HAS_ALL_WORDS_IN_NAME} THEN {Cost.PART_OF_NAME}
          WHEN {IS_WHOLE_NAME_TYPED} THEN {Cost.NAME_AND_ADDRESS_WORDS}
          ELSE {Cost.PART_OF_NAME_AND_ADDRESS_WORDS} END
@@ -60,8 +60,9 @@ WORD_MATCH_COST = f"""
 """
 
 # Both hold when the `area` parameter is NULL.
-IS_NAME_IN_AREA = "(:area = ANY(area_ids)) IS NOT FALSE"
-IS_ENTRY_IN_AREA = "(:area = area_id) IS NOT FALSE"
+IS_NAME_IN_AREA = "(:area_id = ANY(area_ids)) IS NOT FALSE"
+IS_ENTRY_IN_AREA = "(:area_id = area_id) IS NOT FALSE"
+MIN_ENTRY_COUNT = "CASE WHEN :area_id IS NULL THEN place_count ELSE 1 END"
 NAME_ORDER = "cost, priority, name <> :name, place_count DESC, name"
 # Names of equal cost alternate, so the branches of a chain cannot hide a similar name.
 ENTRY_ORDER = "cost, priority, branch, name_rank, place_id"
@@ -78,10 +79,13 @@ RANKED_PLACES = f"""
     ),
     similar_names AS (
         SELECT {SIMILAR_NAME_COST} AS cost, priority, place_count, name, key AS stem, area_ids
-        FROM search_names WHERE {IS_EQUIVALENT_NAME} OR {IS_MISSPELLED_NAME}
+        FROM search_names WHERE {IS_SIMILAR_NAME}
     ),
     ranked_names AS (
-        SELECT cost, priority, name, row_number() OVER (ORDER BY {NAME_ORDER}) AS name_rank
+        SELECT cost, priority, name, row_number() OVER (ORDER BY {NAME_ORDER}) AS name_rank,
+               sum({MIN_ENTRY_COUNT}) OVER (
+                   ORDER BY cost GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+               ) AS cheaper_count
         FROM (
             SELECT min(cost) AS cost, min(priority) AS priority, place_count, name
             FROM (
@@ -107,6 +111,7 @@ RANKED_PLACES = f"""
             FROM search_entries WHERE name = ranked_names.name AND {IS_ENTRY_IN_AREA}
             ORDER BY priority, place_id LIMIT :place_limit
         ) AS branches
+        WHERE coalesce(cheaper_count, 0) < :entry_limit
         ORDER BY {ENTRY_ORDER} LIMIT :entry_limit
     ),
     word_matches AS (

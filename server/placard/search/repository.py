@@ -1,21 +1,22 @@
 """Name search. docs/search.md describes the design."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, column, false, text
+from sqlalchemy import ColumnElement, column, false, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from placard.models import Place
-from placard.places.schemas import PlaceList, PlaceSummary
+from placard.places.schemas import PlaceList
 from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
 from placard.search.conditions import (
     HAS_ALL_WORDS,
     HAS_ALL_WORDS_IN_NAME,
     IS_EQUIVALENT_NAME,
-    IS_MISSPELLED_NAME,
     IS_NAME_PREFIX,
+    IS_SIMILAR_NAME,
 )
+from placard.search.driver import DriverStatement
 from placard.search.query import (
     build_name_parameters,
     build_word_parameters,
@@ -25,17 +26,11 @@ from placard.search.query import (
 from placard.search.ranking import ENTRY_ORDER, RANKED_PLACES
 from placard.search.spelling import fetch_spellings
 from placard.search.words import MAX_NAMES_PER_PLACE
-from placard.text import collapse_whitespace
 
-# psycopg parses a statement longer than 4 KB again on every call, so the indentation is removed.
-RANKED = (
-    text(collapse_whitespace(RANKED_PLACES))
-    .columns(*map(column, ENTRY_ORDER.split(", ")))
-    .subquery("ranked")
+RANKED = text(RANKED_PLACES).columns(*map(column, ENTRY_ORDER.split(", "))).subquery("ranked")
+SELECT_RANKED_SUMMARIES = DriverStatement(
+    SELECT_SUMMARIES.join_from(Place, RANKED, RANKED.c.place_id == Place.id).order_by(*RANKED.c)
 )
-SELECT_RANKED_SUMMARIES = SELECT_SUMMARIES.join_from(
-    Place, RANKED, RANKED.c.place_id == Place.id
-).order_by(*RANKED.c)
 
 CLASSIFY_QUERY = text(f"""
     SELECT EXISTS (SELECT FROM search_names WHERE {IS_EQUIVALENT_NAME}) AS is_name,
@@ -44,7 +39,7 @@ CLASSIFY_QUERY = text(f"""
 """)
 SELECT_LITERAL_MATCHES = text(f"""
     SELECT place_id FROM search_entries WHERE name IN (
-        SELECT name FROM search_names WHERE {IS_NAME_PREFIX} OR {IS_EQUIVALENT_NAME}
+        SELECT name FROM search_names WHERE ({IS_NAME_PREFIX}) OR {IS_EQUIVALENT_NAME}
     )
     UNION
     SELECT place_id FROM search_entries
@@ -52,7 +47,7 @@ SELECT_LITERAL_MATCHES = text(f"""
 """).columns(column("place_id"))
 SELECT_MISSPELLED_MATCHES = text(f"""
     SELECT place_id FROM search_entries WHERE name IN (
-        SELECT name FROM search_names WHERE {IS_MISSPELLED_NAME}
+        SELECT name FROM search_names WHERE {IS_SIMILAR_NAME}
     )
     UNION
     SELECT place_id FROM search_entries WHERE {HAS_ALL_WORDS}
@@ -67,7 +62,7 @@ async def search_places(
     if not words:
         return PlaceList(places=[], truncated=False)
     parameters = {
-        "area": area_id,
+        "area_id": area_id,
         **build_name_parameters(query, words),
         **build_word_parameters(words, get_typed_spellings(words)),
     }
@@ -76,21 +71,20 @@ async def search_places(
     if not rows and (offset == 0 or not await _fetch_rows(connection, parameters, 1, 0)):
         parameters |= build_word_parameters(words, await fetch_spellings(connection, words))
         rows = await _fetch_rows(connection, parameters, limit + 1, offset)
-    places = [PlaceSummary(**get_summary_fields(row)) for row in rows[:limit]]
-    return PlaceList(places=places, truncated=len(rows) > limit)
+    places = [get_summary_fields(row) for row in rows[:limit]]
+    return PlaceList.model_validate({"places": places, "truncated": len(rows) > limit})
 
 
 async def _fetch_rows(
     connection: AsyncConnection, parameters: Mapping[str, Any], row_count: int, offset: int
-) -> Sequence[Row[*tuple[Any, ...]]]:
+) -> list[tuple[Any, ...]]:
     place_limit = offset + row_count
     limits = {
         "offset": offset,
         "place_limit": place_limit,
         "entry_limit": place_limit * MAX_NAMES_PER_PLACE,
     }
-    result = await connection.execute(SELECT_RANKED_SUMMARIES, {**parameters, **limits})
-    return result.all()
+    return await SELECT_RANKED_SUMMARIES.fetch_rows(connection, {**parameters, **limits})
 
 
 async def build_match_condition(connection: AsyncConnection, query: str) -> ColumnElement[bool]:

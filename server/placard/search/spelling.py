@@ -15,8 +15,9 @@ from placard.text import ADDRESS_ABBREVIATIONS
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
-# Bounds the work for one query.
+# These bound the work for one query.
 MAX_CORRECTED_WORD_COUNT = 6
+MAX_WORD_COUNT_FOR_KNOWN_WORDS = 4
 # The vocabulary holds the canonical forms of these, not the words themselves.
 REPLACED_WORDS = (*ADDRESS_ABBREVIATIONS, *DIGITS_BY_NUMBER_WORD)
 
@@ -46,7 +47,11 @@ async def fetch_spellings(
     long_words = [word for word in spellings if len(word) >= MIN_LENGTH_FOR_ONE_EDIT]
     correctable_words = list(filter(str.isalpha, long_words))[:MAX_CORRECTED_WORD_COUNT]
     candidates = await _fetch_candidates(connection, correctable_words)
-    for word in correctable_words:
+    suspect_words = [word for word in correctable_words if word not in candidates]
+    # A misspelling can be a known word, but an unknown word is the likelier cause.
+    if not suspect_words and len(spellings) <= MAX_WORD_COUNT_FOR_KNOWN_WORDS:
+        suspect_words = correctable_words
+    for word in suspect_words:
         spellings[word] += _list_corrections(word, [*candidates, *REPLACED_WORDS])
         spellings[word] += [
             Spelling(parts) for parts in _list_splits(word) if candidates.issuperset(parts)
@@ -54,8 +59,7 @@ async def fetch_spellings(
     for pair in pairwise(words):
         for word in get_canonical_words(pair):
             spellings[word] += _list_spellings(["".join(pair)])
-    # A short prefix has no index term, so other words must select the entries.
-    if len(spellings) > 1 and words[-1] in spellings:
+    if words[-1] in spellings:
         spellings[words[-1]] += _list_completions(words[-1])
     # A lone letter is often a stray keystroke or stands for "&".
     return {word: group for word, group in spellings.items() if not _is_lone_letter(word)}

@@ -1,7 +1,7 @@
 """How a name or an address becomes indexed words. Places and queries use the same functions."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from functools import lru_cache
 
 from placard.text import abbreviate_address_word, normalize_text
@@ -9,14 +9,17 @@ from placard.text import abbreviate_address_word, normalize_text
 # Below the 255 characters that PostgreSQL's levenshtein functions accept.
 MAX_TEXT_LENGTH = 200
 MAX_NAMES_PER_PLACE = 4
-# A word is indexed by this many leading characters, so a prefix is one exact GIN lookup.
+HEAD_LENGTH = 2
+# A word is indexed by its leading characters, so that a prefix is one exact GIN lookup.
 TERM_LENGTH = 4
+# A name word has a second term, because a query of one word has no other to narrow it.
+LONG_TERM_LENGTH = 6
 MIN_VOCABULARY_WORD_LENGTH = 3
 
 # People add and omit these freely, so they do not take part in word matching.
 STOP_WORDS = frozenset({"the", "and", "n", "ltd", "limited", "llc", "inc"})
 # These are matched, but are in too many addresses for an index lookup to narrow a search.
-UNINDEXED_ADDRESS_WORDS = frozenset({"st", "rd", "ave", "blvd", "greater", "county"})
+UNINDEXED_ADDRESS_WORDS = frozenset({"st", "rd", "ave", "blvd", "s", "e", "w", "greater", "county"})
 NUMBER_WORDS = (
     *("one", "two", "three", "four", "five", "six"),
     *("seven", "eight", "nine", "ten", "eleven", "twelve"),
@@ -35,7 +38,13 @@ def get_canonical_words(words: Iterable[str]) -> list[str]:
 
 
 def get_name_term(word: str) -> str:
-    return word[:TERM_LENGTH]
+    """Return the most selective term of every name word that starts with `word`."""
+    return word[: LONG_TERM_LENGTH if len(word) >= LONG_TERM_LENGTH else TERM_LENGTH]
+
+
+def list_name_terms(words: Sequence[str]) -> list[str]:
+    long_terms = [word[:LONG_TERM_LENGTH] for word in words if len(word) >= LONG_TERM_LENGTH]
+    return [word[:TERM_LENGTH] for word in words] + long_terms
 
 
 def get_address_term(word: str) -> str:
