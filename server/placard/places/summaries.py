@@ -1,9 +1,10 @@
 """The columns and the conversion shared by every query that returns places."""
 
+from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.models import Neighborhood, Place
@@ -41,7 +42,7 @@ def _describe_grade(area_id: str, grade: str | None, score: int | None) -> dict[
     }
 
 
-def get_summary_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
+def get_summary_fields(row: Sequence[Any]) -> dict[str, Any]:
     """Return the fields of `PlaceSummary` for a row that starts with `SELECT_SUMMARIES`."""
     # Several times faster than Row's attributes, which matters for the 300 rows of a map view.
     fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=False))
