@@ -62,7 +62,7 @@ KING_COUNTY = Publisher(
     "Public Health – Seattle & King County",
     KING_COUNTY_RULES,
     "Inspection results: Public Health – Seattle & King County.",
-    "https://data.kingcounty.gov/d/r878-4sxa",
+    "https://kingcounty.gov/en/dept/dph/health-safety/food-safety/search-restaurant-safety-ratings",
 )
 AUSTIN = Publisher(
     "austin",

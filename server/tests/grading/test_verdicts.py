@@ -47,6 +47,12 @@ def test_austin_score_sets_verdict(score, expected_verdict):
     assert AUSTIN_RULES.assess_grade(None, score).verdict == expected_verdict
 
 
+@pytest.mark.parametrize("letter", "FNOPS")
+def test_las_vegas_non_grade_letter_is_recognized_and_unrated(letter):
+    assessment = LAS_VEGAS_RULES.assess_grade(letter, 0)
+    assert (assessment.verdict, assessment.is_recognized) == ("unrated", True)
+
+
 def test_score_above_100_is_unrecognized():
     assert not AUSTIN_RULES.assess_grade(None, 101).is_recognized
 
