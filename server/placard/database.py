@@ -45,7 +45,8 @@ def _reject_closed_connection(
     connection: DBAPIConnection, entry: ConnectionPoolEntry, proxy: PoolProxiedConnection
 ) -> None:
     """Make the pool replace a connection that the server closed, without a ping's round trip."""
-    assert entry.driver_connection is not None
+    if entry.driver_connection is None or entry.driver_connection.closed:
+        raise exc.DisconnectionError
     poller = select.poll()
     poller.register(entry.driver_connection.fileno(), select.POLLIN)
     # The socket of an idle connection becomes readable when the server terminates it.

@@ -1,17 +1,40 @@
 """The places around a position."""
 
+from collections.abc import Mapping, Sequence
 from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, Integer, Select, bindparam, false, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Row,
+    Select,
+    Subquery,
+    Text,
+    TextClause,
+    any_,
+    bindparam,
+    false,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.enums import Verdict
 from placard.models import Place
 from placard.places.models import PLACE_GEOGRAPHY
 from placard.places.parameters import NearbyParameters
 from placard.places.schemas import NearbyPlaceList
 from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
-from placard.search.repository import build_match_condition
+from placard.search.matching import find_matches
+
+# A name with more matches than this is found sooner by testing the nearest places.
+MAX_RARE_MATCH_COUNT = 1000
+# Ends that scan for a name that is common only in other cities.
+MAX_SCANNED_PLACE_COUNT = 5000
 
 ORIGIN = func.geography(
     func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
@@ -19,6 +42,8 @@ ORIGIN = func.geography(
 RADIUS = bindparam("radius", type_=Double)
 ROW_COUNT = bindparam("row_count", type_=Integer)
 USE_SPHEROID = false()
+IS_LISTED = ~Place.is_food_shop & (Place.verdict == any_(bindparam("verdicts", type_=ARRAY(Text))))
+IS_IN_RADIUS = func.ST_DWithin(PLACE_GEOGRAPHY, ORIGIN, RADIUS, USE_SPHEROID)
 
 # Both are great-circle meters. The spatial index serves only the operator.
 INDEXED_DISTANCE = PLACE_GEOGRAPHY.op("<->", return_type=Double)(ORIGIN).label("distance_meters")
@@ -27,41 +52,78 @@ COMPUTED_DISTANCE = func.ST_Distance(PLACE_GEOGRAPHY, ORIGIN, USE_SPHEROID).labe
 # WITH TIES completes the last shared point, so that pages have no gaps and no repeats.
 SELECT_NEAREST = (
     SELECT_SUMMARIES.add_columns(INDEXED_DISTANCE)
-    .where(~Place.is_food_shop, func.ST_DWithin(PLACE_GEOGRAPHY, ORIGIN, RADIUS, USE_SPHEROID))
+    .where(IS_LISTED, IS_IN_RADIUS)
     .order_by(INDEXED_DISTANCE)
     .fetch(ROW_COUNT, with_ties=True)
 )
 
 
-def _select_nearest_matches(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    """Start from the matches: the spatial index would visit a whole city to find a rare name."""
+def _join_summaries(nearest: Subquery) -> Select[*tuple[Any, ...]]:
+    added_columns = (column for column in nearest.c if column.name != "id")
+    return SELECT_SUMMARIES.add_columns(*added_columns).join(nearest, nearest.c.id == Place.id)
+
+
+def _select_by_sorting(condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Compute the distance of every place that meets `condition`."""
     nearest = (
         select(Place.id, COMPUTED_DISTANCE)
-        .where(~Place.is_food_shop, *conditions)
+        .where(IS_LISTED, condition)
         .order_by(COMPUTED_DISTANCE, Place.id)
         .limit(ROW_COUNT)
         .subquery()
     )
-    return (
-        SELECT_SUMMARIES.add_columns(nearest.c.distance_meters)
-        .join(nearest, nearest.c.id == Place.id)
-        .where(nearest.c.distance_meters <= RADIUS)
+    return _join_summaries(nearest).where(nearest.c.distance_meters <= RADIUS)
+
+
+def _select_by_scanning(is_match: TextClause) -> Select[*tuple[Any, ...]]:
+    """Test places nearest first. Untested rows fill the result once the scan limit is reached."""
+    scan_index = func.row_number().over(order_by=INDEXED_DISTANCE)
+    scanned = (
+        select(
+            Place.id, INDEXED_DISTANCE, (scan_index > MAX_SCANNED_PLACE_COUNT).label("is_untested")
+        )
+        .where(IS_LISTED, IS_IN_RADIUS)
+        .subquery("places")  # The name that `is_match` refers to.
     )
+    nearest = (
+        select(scanned)
+        .where(or_(scanned.c.is_untested, is_match))
+        .order_by(scanned.c.distance_meters)
+        .fetch(ROW_COUNT, with_ties=True)
+    )
+    return _join_summaries(nearest.subquery())
+
+
+SELECT_NEAREST_OF_IDS = _select_by_sorting(Place.id == any_(bindparam("ids", type_=ARRAY(Text))))
+
+
+async def _fetch_nearest_matches(
+    connection: AsyncConnection, query: str, nearby_values: Mapping[str, object]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    rule, rule_values, ids = await find_matches(connection, query, MAX_RARE_MATCH_COUNT + 1)
+    values = {**nearby_values, **rule_values}
+    if len(ids) <= MAX_RARE_MATCH_COUNT:
+        return (await connection.execute(SELECT_NEAREST_OF_IDS, values | {"ids": ids})).all()
+    rows = (await connection.execute(_select_by_scanning(rule.is_match), values)).all()
+    if not any(row.is_untested for row in rows):
+        return rows
+    statement = _select_by_sorting(Place.id.in_(select(rule.matches)))
+    return (await connection.execute(statement, values)).all()
 
 
 async def list_places_by_distance(
     connection: AsyncConnection, parameters: NearbyParameters
 ) -> NearbyPlaceList:
-    conditions = [Place.verdict.in_(set(parameters.verdict))] if parameters.verdict else []
-    if parameters.q is None:
-        statement = SELECT_NEAREST.where(*conditions)
-    else:
-        match_condition = await build_match_condition(connection, parameters.q)
-        statement = _select_nearest_matches(match_condition, *conditions)
     end = parameters.offset + parameters.limit
-    values = parameters.model_dump(include={"lat", "lng", "radius"}) | {"row_count": end + 1}
-    result = await connection.execute(statement, values)
-    places = [get_summary_fields(row) | {"distance_meters": row.distance_meters} for row in result]
+    values = parameters.model_dump(include={"lat", "lng", "radius"}) | {
+        "verdicts": [verdict.value for verdict in parameters.verdict or Verdict],
+        "row_count": end + 1,
+    }
+    if parameters.q is None:
+        rows = (await connection.execute(SELECT_NEAREST, values)).all()
+    else:
+        rows = await _fetch_nearest_matches(connection, parameters.q, values)
+    places = [get_summary_fields(row) | {"distance_meters": row.distance_meters} for row in rows]
     places.sort(key=itemgetter("distance_meters", "id"))
     return NearbyPlaceList.model_validate(
         {"places": places[parameters.offset : end], "truncated": len(places) > end}

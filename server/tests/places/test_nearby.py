@@ -1,11 +1,20 @@
 import pytest
 
 from placard.geometry import Coordinates
+from placard.places import nearby
 from tests.support.places import create_place_record, load_places
 
 ORIGIN = Coordinates(51.5, -0.1)
 METERS_PER_LATITUDE_DEGREE = 111_195
 METERS_PER_LONGITUDE_DEGREE = 69_221
+
+
+@pytest.fixture(params=["rare name", "common name", "common name beyond the scan limit"])
+def each_name_strategy(request, monkeypatch):
+    if request.param != "rare name":
+        monkeypatch.setattr(nearby, "MAX_RARE_MATCH_COUNT", 0)
+    if request.param == "common name beyond the scan limit":
+        monkeypatch.setattr(nearby, "MAX_SCANNED_PLACE_COUNT", 1)
 
 
 def create_offset_record(record_id, *, north=0, east=0, **overrides):
@@ -70,7 +79,9 @@ def test_filters_by_verdict_before_the_limit(client, engine):
     assert fetch_nearby_ids(client, verdict=["mid", "cooked"], limit=2) == ["fsa-2", "fsa-4"]
 
 
-def test_query_lists_the_branches_nearest_first(client, engine):
+@pytest.mark.usefixtures("each_name_strategy")
+@pytest.mark.parametrize("query", ["marlow", "deli", "marlowdeli", "marlow alder", "marlwo deli"])
+def test_query_lists_the_branches_nearest_first(client, engine, query):
     records = [
         create_offset_record("far", north=900, name="Marlow Deli"),
         create_offset_record("near", north=200, name="Marlow Deli"),
@@ -78,7 +89,7 @@ def test_query_lists_the_branches_nearest_first(client, engine):
     ]
     load_places(engine, "gb-london", records)
 
-    assert fetch_nearby_ids(client, q="marlow") == ["fsa-near", "fsa-far"]
+    assert fetch_nearby_ids(client, q=query) == ["fsa-near", "fsa-far"]
 
 
 def test_pages_through_a_shared_point_without_gaps_or_repeats(client, engine):
@@ -92,6 +103,7 @@ def test_pages_through_a_shared_point_without_gaps_or_repeats(client, engine):
     assert [page["truncated"] for page in pages] == [True, True, False]
 
 
+@pytest.mark.usefixtures("each_name_strategy")
 def test_query_keeps_the_radius_the_verdict_and_the_scope(client, engine):
     records = [
         create_offset_record("match", east=149, name="Marlow Deli"),
