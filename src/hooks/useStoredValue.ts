@@ -4,6 +4,7 @@ import { useDeviceServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import {
   getPersistentStore,
+  type PersistentStore,
   type StoreDefinition,
   type StoreSnapshot,
 } from '../services/storage/persistentStore';
@@ -15,10 +16,9 @@ interface StoredValue<Value> extends StoreSnapshot<Value> {
   reload(): Promise<void>;
 }
 
-export function useStoredValue<Value>(
-  definition: StoreDefinition<Value>,
+export function usePersistentStore<Value>(
+  store: PersistentStore<Value>,
 ): StoredValue<Value> {
-  const store = getPersistentStore(useDeviceServices().storage, definition);
   const snapshot = useSyncExternalStore(store.subscribe, store.getSnapshot);
   const showToast = useShowToast();
 
@@ -42,4 +42,12 @@ export function useStoredValue<Value>(
   );
 
   return { ...snapshot, update, reload: store.load };
+}
+
+export function useStoredValue<Value>(
+  definition: StoreDefinition<Value>,
+): StoredValue<Value> {
+  return usePersistentStore(
+    getPersistentStore(useDeviceServices().storage, definition),
+  );
 }

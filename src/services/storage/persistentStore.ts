@@ -40,27 +40,40 @@ export function createLenientArraySchema<Item>(
   );
 }
 
-function deserialize<Value>(
+/** How a store's value maps to storage entries. */
+export interface StorageAdapter<Value> {
+  defaultValue: Value;
+  read(): Promise<Value>;
+  write(value: Value, previousValue: Value): Promise<void>;
+}
+
+export function serializeEntry(value: unknown, version: number): string {
+  return JSON.stringify({ version, value });
+}
+
+const envelopeSchema = z.object({ version: z.number(), value: z.unknown() });
+
+/** Returns undefined if `json` is missing, malformed, invalid or of another version. */
+export function parseEntry<Value>(
   json: string | null,
-  { version, schema, defaultValue }: StoreDefinition<Value>,
-): Value {
+  { version, schema }: Pick<StoreDefinition<Value>, 'version' | 'schema'>,
+): Value | undefined {
   try {
-    const envelope = z
-      .object({ version: z.literal(version), value: z.unknown() })
-      .parse(JSON.parse(json ?? 'null'));
-    return schema.parse(envelope.value);
+    const envelope = envelopeSchema.parse(JSON.parse(json ?? 'null'));
+    return envelope.version === version
+      ? schema.parse(envelope.value)
+      : undefined;
   } catch {
-    return defaultValue;
+    return undefined;
   }
 }
 
-export function createPersistentStore<Value>(
-  storage: KeyValueStorage,
-  definition: StoreDefinition<Value>,
+export function createQueuedStore<Value>(
+  adapter: StorageAdapter<Value>,
 ): PersistentStore<Value> {
   const listeners = new Set<() => void>();
   let snapshot: StoreSnapshot<Value> = {
-    value: definition.defaultValue,
+    value: adapter.defaultValue,
     status: 'loading',
   };
   let queue: Promise<void> = Promise.resolve();
@@ -79,8 +92,7 @@ export function createPersistentStore<Value>(
 
   async function ensureLoaded(): Promise<void> {
     if (snapshot.status !== 'ready') {
-      const json = await storage.getItem(definition.key);
-      publish({ value: deserialize(json, definition), status: 'ready' });
+      publish({ value: await adapter.read(), status: 'ready' });
     }
   }
 
@@ -100,27 +112,47 @@ export function createPersistentStore<Value>(
         await ensureLoaded();
         const value = updater(snapshot.value);
         if (value !== snapshot.value) {
-          await storage.setItem(
-            definition.key,
-            JSON.stringify({ version: definition.version, value }),
-          );
+          await adapter.write(value, snapshot.value);
           publish({ value, status: 'ready' });
         }
       }),
   };
 }
 
+export function createPersistentStore<Value>(
+  storage: KeyValueStorage,
+  definition: StoreDefinition<Value>,
+): PersistentStore<Value> {
+  const { key, version, defaultValue } = definition;
+  return createQueuedStore({
+    defaultValue,
+    read: async () =>
+      parseEntry(await storage.getItem(key), definition) ?? defaultValue,
+    write: value => storage.setItem(key, serializeEntry(value, version)),
+  });
+}
+
 const storesByStorage = new WeakMap<KeyValueStorage, Map<string, unknown>>();
 
-/** Returns the single store for `definition.key` in `storage`, so that all writers share one queue. */
+/** Returns the single store for `key` in `storage`, so that all writers share one queue. */
+export function getSharedStore<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  createStore: () => PersistentStore<Value>,
+): PersistentStore<Value> {
+  const stores = storesByStorage.get(storage) ?? new Map<string, unknown>();
+  storesByStorage.set(storage, stores);
+  if (!stores.has(key)) {
+    stores.set(key, createStore());
+  }
+  return stores.get(key) as PersistentStore<Value>;
+}
+
 export function getPersistentStore<Value>(
   storage: KeyValueStorage,
   definition: StoreDefinition<Value>,
 ): PersistentStore<Value> {
-  const stores = storesByStorage.get(storage) ?? new Map<string, unknown>();
-  storesByStorage.set(storage, stores);
-  if (!stores.has(definition.key)) {
-    stores.set(definition.key, createPersistentStore(storage, definition));
-  }
-  return stores.get(definition.key) as PersistentStore<Value>;
+  return getSharedStore(storage, definition.key, () =>
+    createPersistentStore(storage, definition),
+  );
 }

@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+
+import { useDeviceServices } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import type { StoreSnapshot } from '../services/storage/persistentStore';
+import {
+  applyPlaceResponses,
+  getSavedPlacesStore,
+  insertSavedPlace,
+  omitSavedPlace,
+  recordSeenGrades,
+  type PlaceResponse,
+  type SavedPlaces,
+} from '../services/storage/savedPlaces';
+import type { SavedPlace } from '../services/storage/savedPlaceSchema';
+import { usePersistentStore } from './useStoredValue';
+
+/** Each action is stable, and resolves to false, after showing a toast, if the write fails. */
+interface SavedPlacesActions {
+  addSavedPlace(savedPlace: SavedPlace): Promise<boolean>;
+  /** Shows a toast with Undo. */
+  removeSavedPlace(savedPlace: SavedPlace): Promise<boolean>;
+  refreshSnapshots(responses: readonly PlaceResponse[]): Promise<boolean>;
+  markGradesSeen(displayedPlaces: readonly SavedPlace[]): Promise<boolean>;
+}
+
+interface SavedPlacesState extends SavedPlacesActions {
+  savedPlaces: SavedPlaces;
+  status: StoreSnapshot<SavedPlaces>['status'];
+  reload(): Promise<void>;
+}
+
+export function useSavedPlaces(): SavedPlacesState {
+  const { value, status, update, reload } = usePersistentStore(
+    getSavedPlacesStore(useDeviceServices().storage),
+  );
+  const showToast = useShowToast();
+  const actions = useMemo((): SavedPlacesActions => {
+    const addSavedPlace = (savedPlace: SavedPlace) =>
+      update(places => insertSavedPlace(places, savedPlace));
+    return {
+      addSavedPlace,
+      async removeSavedPlace(savedPlace) {
+        const isRemoved = await update(places =>
+          omitSavedPlace(places, savedPlace.placeId),
+        );
+        if (isRemoved) {
+          showToast({
+            message: `Removed ${savedPlace.snapshot.name}`,
+            action: { label: 'Undo', onPress: () => addSavedPlace(savedPlace) },
+          });
+        }
+        return isRemoved;
+      },
+      refreshSnapshots: responses =>
+        update(places => applyPlaceResponses(places, responses)),
+      markGradesSeen: displayedPlaces =>
+        update(places => recordSeenGrades(places, displayedPlaces)),
+    };
+  }, [update, showToast]);
+  return { savedPlaces: value, status, reload, ...actions };
+}

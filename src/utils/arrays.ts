@@ -1,0 +1,9 @@
+/** Splits `items` into consecutive arrays of at most `size` items. */
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  size: number,
+): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
