@@ -23,6 +23,8 @@ export interface DeviceState {
   isOnline: boolean;
   isForeground: boolean;
   isStorageWritable: boolean;
+  /** A link or shortcut URL to open. It is reset to empty once the app has received it. */
+  incomingUrl: string;
   /** Applies to the preview only. */
   textScale: number;
   /** What the app handed to the operating system, oldest first. */
@@ -50,6 +52,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   isForeground: true,
   isStorageWritable: true,
+  incomingUrl: '',
   textScale: 1,
   outputs: [],
 };

@@ -1,13 +1,11 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { DeviceServices } from '../../src/services/device/types';
 import type { DeviceOutput, DeviceStore } from './deviceStore';
 import { createFakeScanServices } from './fakeScanServices';
+import { createFakeLinks } from './fakeLinks';
 import { FakeMapView } from './FakeMapView';
+import { createFakeStorage } from './fakeStorage';
 
 export function createFakeServices(device: DeviceStore): DeviceServices {
-  const database = createAsyncStorage('placard');
-
   async function recordOutput(
     type: DeviceOutput['type'],
     value: string,
@@ -56,15 +54,8 @@ export function createFakeServices(device: DeviceStore): DeviceServices {
           },
         ),
     },
-    storage: {
-      getItem: key => database.getItem(key),
-      async setItem(key, value) {
-        if (!device.getState().isStorageWritable) {
-          throw new Error(`Cannot write ${key}: isStorageWritable is false`);
-        }
-        await database.setItem(key, value);
-      },
-    },
+    storage: createFakeStorage(device),
+    links: createFakeLinks(device),
     ...createFakeScanServices(device),
     MapView: FakeMapView,
     triggerHaptic: () => recordOutput('haptic', 'light'),

@@ -35,6 +35,15 @@ export function createNativeServices(): DeviceServices {
     },
     // The native projects exclude this database's directory from backups.
     storage: createAsyncStorage('placard'),
+    links: {
+      getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+      subscribe(listener) {
+        const subscription = Linking.addEventListener('url', ({ url }) =>
+          listener(url),
+        );
+        return () => subscription.remove();
+      },
+    },
     CameraPreview: NativeCameraPreview,
     CompassSensor:
       Platform.OS === 'ios' ? IosCompassSensor : AndroidCompassSensor,

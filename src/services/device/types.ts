@@ -40,6 +40,17 @@ export interface DeviceStateSource {
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** The URLs with which the operating system opens the app: links and home-screen shortcuts. */
+export interface IncomingLinks {
+  /** Returns the URL that launched the current activity or scene, if any. */
+  getInitialUrl(): Promise<string | null>;
+  subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
 /** Everything that the app takes from the device. The entry point passes an implementation to `App`. */
@@ -51,6 +62,7 @@ export interface DeviceServices extends ScanServices {
   /** True while the app is in the foreground. */
   foreground: DeviceStateSource;
   storage: KeyValueStorage;
+  links: IncomingLinks;
   MapView: ComponentType<MapViewProps>;
   triggerHaptic(): void;
   hideSplash(): Promise<void>;
