@@ -31,6 +31,7 @@ class Cost(IntEnum):
 
 
 INEXACT_WORD_COST = 20
+DIFFERENT_SPACING_COST = 3
 # One edit turns a key of this length into many unrelated names.
 MAX_SHORT_KEY_LENGTH = 3
 MIN_MISSPELLED_PREFIX_LENGTH = 6
@@ -38,7 +39,8 @@ MIN_MISSPELLED_PREFIX_LENGTH = 6
 # The less is missing and the more branches a name has, the likelier it is the intended one.
 PREFIX_MATCH_COST = f"""
     CASE WHEN key = :key THEN {Cost.SAME_NAME}
-         ELSE {Cost.NAME_PREFIX} + 3 * ln(key_length - :length) - ln(place_count) END
+         ELSE {Cost.NAME_PREFIX} + 3 * ln(key_length - :length) - ln(place_count)
+              + CASE WHEN strpos(name, :name) = 0 THEN {DIFFERENT_SPACING_COST} ELSE 0 END END
 """
 SIMILAR_NAME_COST = f"""
     CASE WHEN {IS_EQUIVALENT_NAME} THEN {Cost.DIFFERENT_ARTICLE_OR_ORDER}

@@ -57,5 +57,6 @@ def _get_canonical_form(word: str) -> str:
     if word in STOP_WORDS:
         return ""
     if postcode := JOINED_UK_POSTCODE.fullmatch(word):
-        return " ".join(postcode.groups())
+        # An inward code such as "2nd" is abbreviated like the ordinal that it resembles.
+        return " ".join(map(abbreviate_address_word, postcode.groups()))
     return DIGITS_BY_NUMBER_WORD.get(word) or abbreviate_address_word(word)

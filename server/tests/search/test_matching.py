@@ -105,14 +105,14 @@ def test_finds_place_once_by_any_of_its_names(client, engine):
         "fig bar 40 w 5th st",
         "fig bar west fifth street",
         "5th st fig",
-        "fig bar zz1 4qt",
-        "fig bar ZZ14QT",
+        "fig bar zz1 2nd",
+        "fig bar ZZ12ND",
         "fig zz1",
         "fig eastvale",
     ],
 )
 def test_address_selects_branch(client, engine, query):
-    branch = {"street_address": "40 WEST 5 STREET", "locality": "Eastvale", "postcode": "ZZ1 4QT"}
+    branch = {"street_address": "40 WEST 5 STREET", "locality": "Eastvale", "postcode": "ZZ1 2ND"}
     load_names(engine, "Fig Bar", {"name": "Fig Bar", **branch})
 
     assert fetch_ids(client, query) == ["nyc-2"]

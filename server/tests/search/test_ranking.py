@@ -22,6 +22,12 @@ def test_prefix_prefers_chain(client, engine):
     assert fetch_names(client, "wo", limit=1) == ["Wokwright"]
 
 
+def test_prefix_prefers_same_spacing(client, engine):
+    load_names(engine, "Figaro", "Fig Arbor")
+
+    assert fetch_names(client, "fig a") == ["Fig Arbor", "Figaro"]
+
+
 def test_chain_does_not_hide_equally_similar_name(client, engine):
     load_names(engine, *["Marlin"] * 30, "Marlow")
 
