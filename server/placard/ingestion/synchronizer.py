@@ -1,6 +1,7 @@
 """The comparison of a stream of records with the stored places of one partition."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache, cached_property
 from typing import NamedTuple
 
@@ -38,6 +39,12 @@ class StoredPlace(NamedTuple):
     content_digest: bytes
 
 
+class Batch(NamedTuple):
+    additions: list[PlaceContent]
+    updates: dict[str, PlaceContent]
+    """By place ID."""
+
+
 def _fetch_stored_places(connection: Connection, partition_id: str) -> dict[str, StoredPlace]:
     columns = (getattr(Place, name) for name in StoredPlace._fields)
     rows = connection.execute(select(*columns).where(Place.partition_id == partition_id))
@@ -59,25 +66,38 @@ class PartitionSynchronizer:
         self._stored_by_key = _fetch_stored_places(connection, partition_id)
         self._accepted_keys: set[str] = set()
         self._rejected_keys: set[str] = set()
-        self._additions: list[PlaceContent] = []
-        self._updates: dict[str, PlaceContent] = {}
+        self._batch = Batch([], {})
         # Whether one of these continues a stored place is known only at the end of the feed.
         self._reissue_candidates: list[PlaceContent] = []
 
     def apply_records(self, records: Iterable[PlaceRecord]) -> PlaceChanges:
+        # A second thread writes one batch while this one parses and hashes the next. Only that
+        # thread uses the connection until the executor has shut down.
+        with ThreadPoolExecutor(1) as executor:
+            previous_write = None
+            for batch in self._generate_batches(records):
+                if previous_write:
+                    previous_write.result()
+                previous_write = executor.submit(self._write_batch, batch)
+            if previous_write:
+                previous_write.result()
+        removed_ids = self._resolve_disappeared_places()
+        # Deleting last keeps the ID of a removed place from passing to an added one.
+        self._write_batch(self._batch)
+        self._writer.delete_places(removed_ids)
+        return self._writer.changes
+
+    def _generate_batches(self, records: Iterable[PlaceRecord]) -> Iterator[Batch]:
+        """Yield each full batch. The remainder stays in `_batch`."""
         for record in records:
             try:
                 self._apply_record(record)
             except InvalidRecordError as error:
                 self._report.rejected_rows[str(error)] += 1
                 self._rejected_keys.add(record.source_record_id)
-            if len(self._additions) + len(self._updates) >= BATCH_PLACE_COUNT:
-                self._flush_batch()
-        removed_ids = self._resolve_disappeared_places()
-        # Deleting last keeps the ID of a removed place from passing to an added one.
-        self._flush_batch()
-        self._writer.delete_places(removed_ids)
-        return self._writer.changes
+            if len(self._batch.additions) + len(self._batch.updates) >= BATCH_PLACE_COUNT:
+                yield self._batch
+                self._batch = Batch([], {})
 
     def _apply_record(self, record: PlaceRecord) -> None:
         if record.source_record_id in self._accepted_keys:
@@ -89,11 +109,11 @@ class PartitionSynchronizer:
         self._report_unrecognized_grade(record)
         if stored:
             if content.digest != stored.content_digest:
-                self._updates[stored.id] = content
+                self._batch.updates[stored.id] = content
         elif self._has_stored_identity(record):
             self._reissue_candidates.append(content)
         else:
-            self._additions.append(content)
+            self._batch.additions.append(content)
 
     def _build_content(self, record: PlaceRecord, stored: StoredPlace | None) -> PlaceContent:
         coordinates = self._resolve_coordinates(record, stored)
@@ -138,15 +158,13 @@ class PartitionSynchronizer:
         predecessors = match_reissued_keys(disappeared, candidates, self._area.country)
         for content in self._reissue_candidates:
             if predecessor := predecessors.get(content.record.source_record_id):
-                self._updates[predecessor.id] = self._build_content(content.record, predecessor)
+                self._batch.updates[predecessor.id] = self._build_content(content.record, predecessor)
             else:
-                self._additions.append(content)
-        return [place.id for place in disappeared if place.id not in self._updates]
+                self._batch.additions.append(content)
+        return [place.id for place in disappeared if place.id not in self._batch.updates]
 
-    def _flush_batch(self) -> None:
-        keys = [content.record.source_record_id for content in self._additions]
+    def _write_batch(self, batch: Batch) -> None:
+        keys = [content.record.source_record_id for content in batch.additions]
         place_ids = allocate_place_ids(self._connection, self._area.publisher.source_id, keys)
-        self._writer.insert_places(dict(zip(place_ids, self._additions, strict=True)))
-        self._writer.update_places(self._updates)
-        self._additions.clear()
-        self._updates.clear()
+        self._writer.insert_places(dict(zip(place_ids, batch.additions, strict=True)))
+        self._writer.update_places(batch.updates)
