@@ -18,7 +18,7 @@ from placard.config import Settings
 from placard.database import create_job_engine
 from placard.ingestion.boundaries.command import ingest_boundaries
 from placard.ingestion.failures import describe_failure
-from placard.ingestion.memory import tune_garbage_collector
+from placard.ingestion.interpreter import tune_interpreter
 from placard.ingestion.metrics import serve_metrics
 from placard.ingestion.pipeline import IngestOptions, ingest_source
 from placard.ingestion.results import SourceResult
@@ -32,7 +32,7 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @app.callback()
 def configure_process() -> None:
     """Load official food hygiene data into the database at DATABASE_URL."""
-    tune_garbage_collector()
+    tune_interpreter()
 
 
 @app.command()

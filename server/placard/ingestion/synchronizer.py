@@ -158,7 +158,9 @@ class PartitionSynchronizer:
         predecessors = match_reissued_keys(disappeared, candidates, self._area.country)
         for content in self._reissue_candidates:
             if predecessor := predecessors.get(content.record.source_record_id):
-                self._batch.updates[predecessor.id] = self._build_content(content.record, predecessor)
+                self._batch.updates[predecessor.id] = self._build_content(
+                    content.record, predecessor
+                )
             else:
                 self._batch.additions.append(content)
         return [place.id for place in disappeared if place.id not in self._batch.updates]

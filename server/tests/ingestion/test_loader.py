@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
 
 from placard.enums import PlaceStatus, Verdict
 from placard.geometry import Coordinates
@@ -150,6 +151,15 @@ class TestReload:
         load_places(engine, "us-nyc", map(create_record_with_violation, "12345"))
 
         assert len(fetch_places(engine)) == len(fetch_rows(engine, Violation)) == 5
+
+    def test_failed_write_of_a_batch_undoes_the_load(self, engine, monkeypatch):
+        monkeypatch.setattr(synchronizer, "BATCH_PLACE_COUNT", 2)
+        records = [*map(create_place_record, "123"), create_place_record("4", category=None)]
+
+        with pytest.raises(IntegrityError):
+            load_places(engine, "us-nyc", records)
+
+        assert fetch_places(engine) == {}
 
     def test_failed_refresh_of_derived_data_undoes_the_load(self, engine, monkeypatch):
         def raise_error(connection, changes):
