@@ -16,7 +16,7 @@ import { SurroundingsState } from './SurroundingsState';
 import type { Compass } from './useCompass';
 import type { Surroundings } from './useSurroundings';
 
-const COMPASS_HINT = 'Compass accuracy is low. Move your phone in a figure 8.';
+const COMPASS_HINT = 'Low compass accuracy. Wave in a figure\u00a08.';
 const PROGRESS_PILLS = {
   locating: { icon: LocateFixed, text: 'Finding your location' },
   loading: { icon: ScanLine, text: 'Loading places' },

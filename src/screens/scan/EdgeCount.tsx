@@ -9,6 +9,7 @@ import Animated, {
 
 import type { LabelLayout } from './labelLayout';
 import { OverlayPill } from './OverlayPill';
+import { SharedValueText } from './SharedValueText';
 
 interface EdgeCountProps {
   side: 'left' | 'right';
@@ -21,6 +22,7 @@ export function EdgeCount({ side, layout }: EdgeCountProps) {
   const count = useDerivedValue(() =>
     isLeft ? layout.get().leftCount : layout.get().rightCount,
   );
+  const countText = useDerivedValue(() => String(count.get()));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(count.get() > 0 ? 1 : 0, { duration: 150 }),
   }));
@@ -35,7 +37,7 @@ export function EdgeCount({ side, layout }: EdgeCountProps) {
         icon={isLeft ? ChevronLeft : ChevronRight}
         isIconTrailing={!isLeft}
       >
-        <Animated.Text>{count}</Animated.Text>
+        <SharedValueText value={countText} />
       </OverlayPill>
     </Animated.View>
   );

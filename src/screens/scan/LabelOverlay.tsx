@@ -2,15 +2,13 @@ import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useDerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { HERE_TEXT, type CameraView } from './directionText';
 import { EdgeCount } from './EdgeCount';
 import { OverlayButton } from './OverlayPill';
 import { PlaceLabel } from './PlaceLabel';
+import { SharedValueText } from './SharedValueText';
 import type { ScanTarget } from './targets';
 import { useLabelLayout } from './useLabelLayout';
 import { useLayoutSize } from './useLayoutSize';
@@ -44,7 +42,7 @@ export function LabelOverlay({
   );
   const targetCount = targets.length;
   const summary = useDerivedValue(
-    () => `${layout.get().inViewCount} in view · ${targetCount} nearby`,
+    () => `${layout.get().inViewCount} in view · ${targetCount}\u00a0nearby`,
   );
   const hereCount = targets.filter(
     target => target.bearingDegrees === null,
@@ -90,7 +88,7 @@ export function LabelOverlay({
       </View>
       <View
         pointerEvents="box-none"
-        className="min-h-11 flex-row items-center justify-between gap-2 px-3"
+        className="min-h-11 flex-row items-center justify-between gap-2 px-3 py-1"
       >
         <EdgeCount side="left" layout={layout} />
         {hereCount > 0 && (
@@ -111,7 +109,7 @@ export function LabelOverlay({
           label={`List nearby places, ${targetCount}`}
           onPress={openList}
         >
-          <Animated.Text>{summary}</Animated.Text>
+          <SharedValueText value={summary} />
         </OverlayButton>
       </View>
     </>

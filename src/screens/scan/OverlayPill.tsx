@@ -7,8 +7,8 @@ import type { Action } from '../../components/ActionButton';
 import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
 
-/** Text over the camera cannot scroll. The list of nearby places has no such limit. */
-export const MAX_OVERLAY_FONT_SCALE = 2;
+/** Larger pills would leave a small phone no room for labels. */
+const MAX_FONT_SCALE = 1.5;
 
 interface OverlayPillProps {
   icon: LucideIcon;
@@ -37,7 +37,7 @@ export function OverlayPill({
         variant="captionStrong"
         color="onOverlay"
         numberOfLines={numberOfLines}
-        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink"
       >
         {children}

@@ -6,7 +6,6 @@ import { Typography } from '../../components/Typography';
 import { VerdictChip } from '../../components/VerdictChip';
 import type { NearbyPlace } from '../../services/api/types';
 import { shadows } from '../../theme/shadows';
-import { MAX_OVERLAY_FONT_SCALE } from './OverlayPill';
 
 interface PlaceLabelCardProps {
   place: NearbyPlace;
@@ -14,9 +13,11 @@ interface PlaceLabelCardProps {
   onPress(placeId: string): void;
 }
 
+/** The largest scale at which the verdict and the distance fit side by side at 320 points. The list has no limit. */
+const MAX_FONT_SCALE = 2;
 const SINGLE_LINE = {
   numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_OVERLAY_FONT_SCALE,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
 };
 
 /** No text wraps, because the layout assumes one height for all cards with a note and one for all without. */
@@ -59,7 +60,7 @@ export function PlaceLabelCard({
         <View className="flex-row items-center gap-1.5">
           <VerdictChip
             verdict={place.verdict}
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           />
           <Typography
             variant="footnote"

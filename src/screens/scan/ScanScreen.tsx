@@ -83,7 +83,7 @@ export function ScanScreen({ navigation }: TabScreenProps<'Scan'>) {
       <PermissionState
         icon={ScanLine}
         title="Point at a street, read its grades"
-        message="Scan uses your camera and location to label the places around you. Nothing is recorded or uploaded from the camera."
+        message="Scan asks for your camera and location to label places, and the picture never leaves your phone."
         action={{ label: 'Continue', onPress: requestPermissions }}
       />
     );

@@ -69,7 +69,7 @@ export function SurroundingsState({
         <StateView
           icon={LocateFixed}
           title="Waiting for a better location fix."
-          message="It helps to step outside or away from tall buildings."
+          message="Check that location is on, and step outside if you can."
           action={mapAction}
         />
       );
