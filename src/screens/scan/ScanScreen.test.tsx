@@ -1,14 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
+import { NEW_YORK } from '../../../dev/fixture-server/areas';
 import { createPlaceAt } from '../../../dev/fixture-server/scanPlaces';
-import { fixtureServer, renderApp } from '../../../dev/testing';
+import {
+  fixtureServer,
+  renderApp,
+  renderWithProviders,
+} from '../../../dev/testing';
 import {
   changeDevice,
   getLabelNames,
   GRANTED_PERMISSIONS,
   layOutScanScreen,
 } from '../../../dev/testing/scan';
+import { ScanScreen } from './ScanScreen';
 
 const PLACES = [
   createPlaceAt('North Diner', 0, 60),
@@ -17,14 +23,11 @@ const PLACES = [
 
 beforeEach(() => fixtureServer.configure({ places: PLACES }));
 
-async function openScan(deviceState = {}, services = {}) {
-  const app = await renderApp({
+const openScan = (deviceState = {}, services = {}) =>
+  renderWithProviders(<ScanScreen navigation={{ navigate: jest.fn() }} />, {
     device: { ...GRANTED_PERMISSIONS, ...deviceState },
     services,
   });
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Scan' }));
-  return app;
-}
 
 const pressButton = async name =>
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -194,17 +197,22 @@ describe('camera, compass and location', () => {
         counts[name] -= 1;
       };
     }
-    const app = await openScan(
-      {},
-      {
-        CompassSensor: function CountedSensor() {
-          useEffect(() => startSensor('compass'), []);
-          return null;
-        },
-        location: { watchPosition: () => startSensor('location') },
+    const services = {
+      CompassSensor: function CountedSensor({ magneticHeading }) {
+        useEffect(() => magneticHeading.set(12), [magneticHeading]);
+        useEffect(() => startSensor('compass'), []);
+        return null;
       },
-    );
-    await screen.findByTestId('camera-running');
+      location: {
+        watchPosition(observer) {
+          observer.onPosition({ ...NEW_YORK.center, accuracyMeters: 5 });
+          return startSensor('location');
+        },
+      },
+    };
+    const app = await renderApp({ device: GRANTED_PERMISSIONS, services });
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Scan' }));
+    await expectNorthLabel();
     expect(counts).toEqual({ compass: 1, location: 1 });
     return { ...app, counts };
   }
@@ -223,9 +231,10 @@ describe('camera, compass and location', () => {
     expect(counts).toEqual({ compass: 1, location: 1 });
   });
 
-  test('stop on another tab', async () => {
+  test('stop under Place Detail', async () => {
     const { counts } = await openScanWithSensorCounts();
-    await fireEvent.press(screen.getByRole('tab', { name: 'Saved' }));
+    await pressButton(/North Diner/);
+    await screen.findByRole('heading', { name: 'North Diner' });
     expect(getStoppedCamera()).toBeOnTheScreen();
     expect(counts).toEqual({ compass: 0, location: 0 });
   });

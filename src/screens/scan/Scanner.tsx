@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDeviceServices } from '../../contexts/ServicesContext';
@@ -31,12 +31,12 @@ export function Scanner({ hasCamera, onOpenPlace }: ScannerProps) {
   const isCompassEnabled = isActive && isCameraUsable;
   const compass = useCompass(isCompassEnabled, declinationDegrees);
 
-  // A failure can be temporary, as when another app holds the camera.
-  useEffect(() => {
-    if (isActive) {
-      setHasCameraFailed(false);
-    }
-  }, [isActive]);
+  // Each return to the screen tries again: a failure can be temporary, as when another app holds the camera.
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive !== wasActive) {
+    setWasActive(isActive);
+    setHasCameraFailed(hasCameraFailed && !isActive);
+  }
 
   const recordLens = useCallback(
     (focalLengthMm: number | undefined) => setLens({ focalLengthMm }),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NEW_YORK } from '../../../dev/fixture-server/areas';
 import {

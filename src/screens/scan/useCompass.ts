@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import {
   useAnimatedReaction,
+  useDerivedValue,
   useFrameCallback,
   useSharedValue,
   type FrameInfo,
@@ -30,7 +31,11 @@ export function useCompass(
   declinationDegrees: number,
 ): Compass {
   const magneticHeading = useSharedValue<number | null>(null);
-  const heading = useSharedValue<number | null>(null);
+  const smoothedHeading = useSharedValue<number | null>(null);
+  const heading = useDerivedValue(() => {
+    const degrees = smoothedHeading.get();
+    return degrees === null ? null : degrees + declinationDegrees;
+  });
   const [hasHeading, setHasHeading] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [isInaccurate, setIsInaccurate] = useState(false);
@@ -41,14 +46,13 @@ export function useCompass(
       'worklet';
       const reading = magneticHeading.get();
       if (reading !== null) {
-        const target = reading + declinationDegrees;
-        const current = heading.get() ?? target;
-        heading.set(
-          smoothHeading(current, target, timeSincePreviousFrame ?? 0),
+        const current = smoothedHeading.get() ?? reading;
+        smoothedHeading.set(
+          smoothHeading(current, reading, timeSincePreviousFrame ?? 0),
         );
       }
     },
-    [magneticHeading, heading, declinationDegrees],
+    [magneticHeading, smoothedHeading],
   );
   const frameCallback = useFrameCallback(filterHeading, false);
 
@@ -60,9 +64,9 @@ export function useCompass(
     return () => {
       frameCallback.setActive(false);
       magneticHeading.set(null);
-      heading.set(null);
+      smoothedHeading.set(null);
     };
-  }, [isEnabled, frameCallback, magneticHeading, heading]);
+  }, [isEnabled, frameCallback, magneticHeading, smoothedHeading]);
 
   useAnimatedReaction(
     () => magneticHeading.get() !== null,
