@@ -6,8 +6,7 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 import {
   getPinImageName,
-  MAX_PIN_COUNT,
-  PIN_IMAGE_SIZE,
+  getPinImageSize, MAX_PIN_COUNT,
 } from '../src/services/device/pinAppearance.js';
 import palettes from '../src/theme/palettes.json' with { type: 'json' };
 import { VERDICTS } from '../src/utils/labels.js';
@@ -23,8 +22,8 @@ const MODULE_PATH = path.join(PROJECT_ROOT, 'src/services/device/pinImages.ts');
 const SCALE_SUFFIXES = { '': 1, '@2x': 2, '@3x': 3 };
 // Pins are drawn at this scale and then reduced, which centers the count to a fraction of a pixel.
 const DRAWING_SCALE = 12;
-const CENTER = PIN_IMAGE_SIZE / 2;
-const COUNT_BADGE = { x: 36, y: 13, height: 17, fontSize: 12 };
+// Positions are relative to the center of the pin.
+const COUNT_BADGE = { x: 12, y: -11, height: 17, fontSize: 12 };
 
 // The fills are the same in both themes.
 const colors = palettes.light;
@@ -53,13 +52,14 @@ async function createPinSvg({
   );
   const radius = isSelected ? 19.5 : 12;
   const glyphSize = isSelected ? 23 : 14;
-  const glyphOffset = CENTER - glyphSize / 2;
-  const side = PIN_IMAGE_SIZE * DRAWING_SCALE;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="0 0 ${PIN_IMAGE_SIZE} ${PIN_IMAGE_SIZE}">
+  const glyphOffset = -glyphSize / 2;
+const size = getPinImageSize({ placeCount }, isSelected);
+const side = size * DRAWING_SCALE;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="${-size / 2} ${-size / 2} ${size} ${size}">
     <filter id="shadow" x="-50%" y="-50%" width="200%" height="200%">
       <feDropShadow dx="0" dy="0.8" stdDeviation="1.1" flood-color="${colors.text}" flood-opacity="0.35"/>
     </filter>
-    <circle cx="${CENTER}" cy="${CENTER}" r="${radius}" fill="${colors[`${verdict}Fill`]}"
+    <circle r="${radius}" fill="${colors[`${verdict}Fill`]}"
       stroke="${colors.surface}" stroke-width="${isSelected ? 3 : 2}" filter="url(#shadow)"/>
     <svg x="${glyphOffset}" y="${glyphOffset}" width="${glyphSize}" height="${glyphSize}"
       color="${verdict === 'mid' ? colors.onMidFill : colors.onFill}">${glyph}</svg>
@@ -68,7 +68,7 @@ async function createPinSvg({
 }
 
 /** SVG text would use a system font, so the count is rendered separately from the app's font file. */
-async function renderCount(placeCount: number): Promise<OverlayOptions> {
+async function renderCount(placeCount: number, size: number): Promise<OverlayOptions> {
   const label = placeCount > MAX_PIN_COUNT ? `${MAX_PIN_COUNT}+` : placeCount;
   const { data, info } = await sharp({
     text: {
@@ -82,22 +82,23 @@ async function renderCount(placeCount: number): Promise<OverlayOptions> {
     .toBuffer({ resolveWithObject: true });
   return {
     input: data,
-    left: Math.round(COUNT_BADGE.x * DRAWING_SCALE - info.width / 2),
-    top: Math.round(COUNT_BADGE.y * DRAWING_SCALE - info.height / 2),
+    left: Math.round((size / 2 + COUNT_BADGE.x) * DRAWING_SCALE - info.width / 2),
+    top: Math.round((size / 2 + COUNT_BADGE.y) * DRAWING_SCALE - info.height / 2),
   };
 }
 
 /** Writes the variant at every scale, and returns its image name. */
 async function writePinImages(variant: PinVariant): Promise<string> {
   const name = getPinImageName(variant, variant.isSelected);
-  const drawing = await sharp(Buffer.from(await createPinSvg(variant)))
+  const size = getPinImageSize(variant, variant.isSelected);
+const drawing = await sharp(Buffer.from(await createPinSvg(variant)))
     .composite(
-      variant.placeCount > 1 ? [await renderCount(variant.placeCount)] : [],
+      variant.placeCount > 1 ? [await renderCount(variant.placeCount, size)] : [],
     )
     .toBuffer();
   for (const [suffix, scale] of Object.entries(SCALE_SUFFIXES)) {
     await sharp(drawing)
-      .resize(PIN_IMAGE_SIZE * scale)
+      .resize(size * scale)
       .png({ palette: true, dither: 0 })
       .toFile(path.join(PIN_DIRECTORY, `${name}${suffix}.png`));
   }

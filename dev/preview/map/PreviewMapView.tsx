@@ -6,14 +6,12 @@ import { useWindowDimensions } from 'react-native';
 import type { MapViewProps } from '../../../src/services/device/mapView';
 import {
   getPinImageName,
-  getPinZIndex,
-  PIN_IMAGE_SIZE,
+  getPinImageSize, getPinZIndex,
 } from '../../../src/services/device/pinAppearance';
 import type { Coordinates } from '../../../src/utils/geo';
 import { getPreviewDevice } from '../previewDevice';
 import {
-  fitCamera,
-  getPixelPosition,
+  fitCamera, getCoordinatesAt, getPixelPosition,
   getVisibleBounds,
   panCamera,
   zoomCamera,
@@ -83,7 +81,7 @@ export function PreviewMapView({
       className="map"
       data-testid="map"
       data-bounds={getVisibleBounds(camera, viewport).join(',')}
-      onClick={onBackgroundPress}
+      onClick={event => onBackgroundPress(getCoordinatesAt({ x: event.clientX, y: event.clientY }, camera, viewport))}
       {...gestureHandlers}
     >
       <StreetGround camera={camera} viewport={viewport} />
@@ -116,7 +114,7 @@ export function PreviewMapView({
                 PIN_IMAGE_URLS[`./${getPinImageName(pin, isSelected)}@3x.png`]
               }
               alt=""
-              width={PIN_IMAGE_SIZE}
+              width={getPinImageSize(pin, isSelected)}
               draggable={false}
             />
           </button>

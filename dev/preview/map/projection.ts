@@ -47,6 +47,10 @@ export function getPixelPosition(
   };
 }
 
+export function getCoordinatesAt(pixel: Point, { x, y, scale }: Camera, { center }: Viewport): Coordinates {
+  return unproject({ x: x + (pixel.x - center.x) / scale, y: y + (pixel.y - center.y) / scale });
+}
+
 export function fitCamera(
   [west, south, east, north]: BoundingBox,
   { width, height }: Viewport,

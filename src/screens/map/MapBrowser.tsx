@@ -1,10 +1,7 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { useDeviceServices } from '../../contexts/ServicesContext';
-import { usePermission } from '../../hooks/usePermission';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../../hooks/useTabBarInset';
 import type { BoundingBox } from '../../services/api/types';
 import { VERDICTS } from '../../utils/labels';
@@ -14,9 +11,9 @@ import { getAreaStartBounds, getFittedBounds } from './mapRegions';
 import { MapSearch } from './MapSearch';
 import { MapStatusBanner } from './MapStatusBanner';
 import { NeighborhoodsSheet } from './NeighborhoodsSheet';
+import { PinMap } from './PinMap';
 import { PlaceListSheet } from './PlaceListSheet';
 import { PlacePreviewCard } from './PlacePreviewCard';
-import { createPins, getStackId } from './placeStacks';
 import { useAndroidBack } from './useAndroidBack';
 import type { LocateAction } from './useLocateAction';
 import { useMapPlaces } from './useMapPlaces';
@@ -24,8 +21,6 @@ import { useSelectableStacks, type MapSelection } from './useSelectableStacks';
 import type { VerdictFilter } from './verdictFilter';
 import { VerdictFilterBar } from './VerdictFilterBar';
 
-/** The search field and the filter bar at the default text size. */
-const TOP_CONTROLS_HEIGHT = 104;
 /** The strip above the tab bar that stays free for the platform's logo and legal link. */
 const LEGAL_LABEL_HEIGHT = 30;
 
@@ -52,10 +47,7 @@ export function MapBrowser({
   onSelectionChange,
   onOpenPlace,
 }: MapBrowserProps) {
-  const { MapView } = useDeviceServices();
-  const insets = useSafeAreaInsets();
   const tabBarTop = useTabBarOffset() + TAB_BAR_HEIGHT;
-  const isLocationGranted = usePermission('location').status === 'granted';
   const [filter, setFilter] = useState<VerdictFilter>(VERDICTS);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { places, placesInView, areaInView, status, retry } = useMapPlaces(
@@ -63,20 +55,6 @@ export function MapBrowser({
     filter,
   );
   const { stacks, selected } = useSelectableStacks(places, selection);
-  const pins = useMemo(() => createPins(stacks), [stacks]);
-
-  // Read through a ref, so that a new response does not render every memoized marker again.
-  const stacksRef = useRef(stacks);
-  useLayoutEffect(() => {
-    stacksRef.current = stacks;
-  }, [stacks]);
-  const selectPin = useCallback(
-    (pinId: string) => {
-      const stack = stacksRef.current.get(pinId);
-      onSelectionChange(stack ? { stack } : null);
-    },
-    [onSelectionChange],
-  );
   const clearSelection = useCallback(
     () => onSelectionChange(null),
     [onSelectionChange],
@@ -95,16 +73,7 @@ export function MapBrowser({
 
   return (
     <View className="flex-1 bg-background">
-      <MapView
-        targetBounds={targetBounds}
-        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: tabBarTop }}
-        pins={pins}
-        selectedPinId={selected && getStackId(selected.featuredPlace)}
-        showsUserPosition={isLocationGranted}
-        onBoundsChange={onBoundsChange}
-        onPinPress={selectPin}
-        onBackgroundPress={clearSelection}
-      />
+<PinMap targetBounds={targetBounds} viewBounds={viewBounds} stacks={stacks} selected={selected} bottomInset={tabBarTop} onBoundsChange={onBoundsChange} onSelectionChange={onSelectionChange} />
       <MapSearch
         areaId={areaInView?.id}
         onSelectResult={result => showBounds(getFittedBounds(result.bbox))}

@@ -42,14 +42,14 @@ export function NeighborhoodRow({
     >
       <View className="gap-2 border-b border-border py-[13px]">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Typography variant="name" className="shrink">
+          <Typography variant="name" className="shrink grow basis-[120px]">
             {name}
           </Typography>
           <Typography variant="caption" color="textMuted" className="shrink">
             {shareText ? (
               <>
                 <Typography variant="captionBold">{shareText}</Typography>
-                {` · ${getRatedCount(verdictCounts)} rated`}
+                {` · ${getRatedCount(verdictCounts).toLocaleString('en-US')} rated`}
               </>
             ) : (
               NO_RATINGS_LABEL

@@ -8,9 +8,9 @@ import { PlaceRow } from '../../components/PlaceRow';
 import { PlaceRowSkeletons } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import { Typography } from '../../components/Typography';
+import { formatStreetAndCategory } from '../../utils/placeText';
 import { formatCount } from '../../utils/text';
 import type { LocatedPlace } from './placeStacks';
-import { formatPlaceSubtitle } from './placeSubtitle';
 import { STATUS_MESSAGES } from './statusMessages';
 import type { MapStatus } from './useMapPlaces';
 
@@ -45,7 +45,7 @@ export function PlaceListSheet({
   const renderRow = (place: LocatedPlace) => (
     <PlaceRow
       place={place}
-      subtitle={formatPlaceSubtitle(place)}
+      subtitle={formatStreetAndCategory(place)}
       dateStyle="relative"
       onPress={openPlace}
     />

@@ -23,8 +23,8 @@ import {
 import { Typography } from '../../components/Typography';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { getDistanceMeters } from '../../utils/geo';
+import { formatStreetAndCategory } from '../../utils/placeText';
 import { formatStackVerdicts } from './placeStacks';
-import { formatPlaceSubtitle } from './placeSubtitle';
 import type { SelectedStack } from './useSelectableStacks';
 
 const ENTRY_OFFSET = 40;
@@ -52,7 +52,7 @@ export function PlacePreviewCard({
     : Infinity;
   const contentProps: PlaceRowContentProps = {
     place,
-    subtitle: formatPlaceSubtitle(place),
+    subtitle: formatStreetAndCategory(place),
     dateStyle: 'relative',
     distanceMeters:
       distanceMeters <= MAX_SHOWN_DISTANCE_METERS ? distanceMeters : undefined,

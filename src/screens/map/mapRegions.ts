@@ -1,4 +1,5 @@
 import type { Area, BoundingBox } from '../../services/api/types';
+import type { MapPin } from '../../services/device/mapView';
 import {
   createBoundsAround,
   expandBounds,
@@ -8,14 +9,15 @@ import {
 import {
   containsPoint,
   findAreaContaining,
-  getDistanceMeters,
-  type Coordinates,
+  getDistanceMeters, type Coordinates,
 } from '../../utils/geo';
 import type { LocatedPlace } from './placeStacks';
 
 const STREET_SPAN_METERS = 350;
 const CITY_CENTER_SPAN_METERS = 900;
 const FIT_MARGIN_RATIO = 0.05;
+/** Half of a 44-point touch target. */
+const TOUCH_RADIUS = 22;
 
 export function getStreetBounds(point: Coordinates): BoundingBox {
   return createBoundsAround(point, STREET_SPAN_METERS);
@@ -68,4 +70,12 @@ export function listPlacesInView(
     getBoundsCenter(view),
     place => place,
   );
+}
+
+/** Returns the nearest pin whose touch target holds `point`, on a map that is `mapWidth` points wide. */
+export function findPinNear(pins: MapPin[], point: Coordinates, [west, , east]: BoundingBox, mapWidth: number): MapPin | undefined {
+  const radiusDegrees = ((east - west) * TOUCH_RADIUS) / mapWidth;
+  const radiusMeters = getDistanceMeters(point, { ...point, lng: point.lng + radiusDegrees });
+  const [nearestPin] = sortByDistance(pins, point, pin => pin);
+  return nearestPin && getDistanceMeters(point, nearestPin) <= radiusMeters ? nearestPin : undefined;
 }

@@ -18,27 +18,29 @@ export function useLocateAction(
 ): LocateAction {
   const showToast = useShowToast();
   const { status, request, openSettings } = usePermission('location');
-  const [isLocating, setIsLocating] = useState(false);
+  // A count, so that a `start` batched with the end of the previous one still reruns the effect.
+const [pendingCount, setPendingCount] = useState(0);
+const isLocating = pendingCount > 0;
   const { position, isLive, hasFailed } = useCurrentPosition({
     isEnabled: isLocating,
   });
 
   useEffect(() => {
-    if (isLocating && isLive && position) {
-      setIsLocating(false);
+    if (pendingCount > 0 && isLive && position) {
+      setPendingCount(0);
       onPosition(position);
-    } else if (isLocating && hasFailed) {
-      setIsLocating(false);
+    } else if (pendingCount > 0 && hasFailed) {
+      setPendingCount(0);
       showToast({
         message:
           "Couldn't find your location. Check that location is turned on.",
       });
     }
-  }, [isLocating, isLive, hasFailed, position, onPosition, showToast]);
+  }, [pendingCount, isLive, hasFailed, position, onPosition, showToast]);
 
   const start = useCallback(async () => {
     if (status === 'granted' || (await request())) {
-      setIsLocating(true);
+      setPendingCount(count => count + 1);
     } else {
       showToast({
         message: 'Location is off for Placard.',
@@ -47,6 +49,6 @@ export function useLocateAction(
     }
   }, [status, request, openSettings, showToast]);
 
-  const cancel = useCallback(() => setIsLocating(false), []);
+  const cancel = useCallback(() => setPendingCount(0), []);
   return { isLocating, start, cancel };
 }

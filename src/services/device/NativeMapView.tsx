@@ -8,7 +8,7 @@ import { useIsDarkTheme } from '../../theme/colors';
 import { getBoundsCenter } from '../../utils/bounds';
 import type { BoundingBox } from '../api/types';
 import type { MapPin, MapViewProps } from './mapView';
-import { getPinImageName, getPinZIndex, PIN_IMAGE_SIZE } from './pinAppearance';
+import { getPinImageName, getPinImageSize, getPinZIndex } from './pinAppearance';
 import { PIN_IMAGES } from './pinImages';
 
 const CAMERA_DURATION_MS = 450;
@@ -50,28 +50,18 @@ function convertToBounds({
 }
 
 interface PinMarkerProps extends MapPin {
-  imageName: string;
-  zIndex: number;
+  isSelected: boolean;
   onPress(pinId: string): void;
 }
 
-const PinMarker = memo(function PinMarkerView({
-  id,
-  lat,
-  lng,
-  accessibilityLabel,
-  imageName,
-  zIndex,
-  onPress,
-}: PinMarkerProps) {
-  const image = PIN_IMAGES[imageName];
+const PinMarker = memo(function PinMarkerView({ isSelected, onPress, ...pin }: PinMarkerProps) {
+  const image = PIN_IMAGES[getPinImageName(pin, isSelected)];
+  const imageSize = getPinImageSize(pin, isSelected);
   const markerProps = {
-    coordinate: { latitude: lat, longitude: lng },
-    anchor: CENTER_ANCHOR,
-    zIndex,
+    coordinate: { latitude: pin.lat, longitude: pin.lng }, anchor: CENTER_ANCHOR, zIndex: getPinZIndex(pin, isSelected),
     tracksViewChanges: false,
     stopPropagation: true,
-    onPress: () => onPress(id),
+    onPress: () => onPress(pin.id),
   };
   if (Platform.OS === 'android') {
     return <Marker {...markerProps} image={image} />;
@@ -82,10 +72,10 @@ const PinMarker = memo(function PinMarkerView({
     <Marker {...markerProps}>
       <Image
         source={image}
-        style={styles.pinImage}
+        style={{ width: imageSize, height: imageSize }}
         accessible
         role="button"
-        aria-label={accessibilityLabel}
+        aria-label={pin.accessibilityLabel}
         accessibilityIgnoresInvertColors
       />
     </Marker>
@@ -164,18 +154,17 @@ export function NativeMapView({
       pitchEnabled={false}
       onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
-      onPress={() => onBackgroundPress()}
+      onPress={({ nativeEvent: { coordinate } }) => onBackgroundPress({ lat: coordinate.latitude, lng: coordinate.longitude })}
     >
       {pins.map(pin => {
         const isSelected = pin.id === selectedPinId;
-        const imageName = getPinImageName(pin, isSelected);
+        
         return (
           <PinMarker
             // Android reads `zIndex` only when it creates the marker.
-            key={`${pin.id} ${imageName}`}
+            key={`${pin.id} ${getPinImageName(pin, isSelected)}`}
             {...pin}
-            imageName={imageName}
-            zIndex={getPinZIndex(pin, isSelected)}
+            isSelected={isSelected}
             onPress={onPinPress}
           />
         );
@@ -184,6 +173,3 @@ export function NativeMapView({
   );
 }
 
-const styles = StyleSheet.create({
-  pinImage: { width: PIN_IMAGE_SIZE, height: PIN_IMAGE_SIZE },
-});

@@ -20,5 +20,5 @@ export interface MapViewProps {
   /** Called when the camera comes to rest. West is less than east, so either may exceed ±180°. */
   onBoundsChange(bounds: BoundingBox): void;
   onPinPress(pinId: string): void;
-  onBackgroundPress(): void;
+  onBackgroundPress(point: Coordinates): void;
 }

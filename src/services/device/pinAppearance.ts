@@ -1,7 +1,6 @@
 import type { MapPin } from './mapView';
 
-/** The side of every pin image, in points. The transparent margin is part of the touch target. */
-export const PIN_IMAGE_SIZE = 48;
+
 /** Larger counts share one image, such as "9+". */
 export const MAX_PIN_COUNT = 9;
 
@@ -21,4 +20,9 @@ export function getPinImageName(
 
 export function getPinZIndex(pin: MapPin, isSelected: boolean): number {
   return Z_INDEXES[isSelected ? 'selected' : pin.verdict];
+}
+
+/** Returns the image's side in points. It is tight, because a transparent margin would take taps from neighboring pins. */
+export function getPinImageSize({ placeCount }: Pick<MapPin, 'placeCount'>, isSelected: boolean): number {
+  return isSelected || placeCount > 1 ? 48 : 32;
 }
