@@ -6,7 +6,8 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 import {
   getPinImageName,
-  getPinImageSize, MAX_PIN_COUNT,
+  getPinImageSize,
+  MAX_PIN_COUNT,
 } from '../src/services/device/pinAppearance.js';
 import palettes from '../src/theme/palettes.json' with { type: 'json' };
 import { VERDICTS } from '../src/utils/labels.js';
@@ -53,8 +54,8 @@ async function createPinSvg({
   const radius = isSelected ? 19.5 : 12;
   const glyphSize = isSelected ? 23 : 14;
   const glyphOffset = -glyphSize / 2;
-const size = getPinImageSize({ placeCount }, isSelected);
-const side = size * DRAWING_SCALE;
+  const size = getPinImageSize({ placeCount }, isSelected);
+  const side = size * DRAWING_SCALE;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="${-size / 2} ${-size / 2} ${size} ${size}">
     <filter id="shadow" x="-50%" y="-50%" width="200%" height="200%">
       <feDropShadow dx="0" dy="0.8" stdDeviation="1.1" flood-color="${colors.text}" flood-opacity="0.35"/>
@@ -68,7 +69,10 @@ const side = size * DRAWING_SCALE;
 }
 
 /** SVG text would use a system font, so the count is rendered separately from the app's font file. */
-async function renderCount(placeCount: number, size: number): Promise<OverlayOptions> {
+async function renderCount(
+  placeCount: number,
+  size: number,
+): Promise<OverlayOptions> {
   const label = placeCount > MAX_PIN_COUNT ? `${MAX_PIN_COUNT}+` : placeCount;
   const { data, info } = await sharp({
     text: {
@@ -82,8 +86,12 @@ async function renderCount(placeCount: number, size: number): Promise<OverlayOpt
     .toBuffer({ resolveWithObject: true });
   return {
     input: data,
-    left: Math.round((size / 2 + COUNT_BADGE.x) * DRAWING_SCALE - info.width / 2),
-    top: Math.round((size / 2 + COUNT_BADGE.y) * DRAWING_SCALE - info.height / 2),
+    left: Math.round(
+      (size / 2 + COUNT_BADGE.x) * DRAWING_SCALE - info.width / 2,
+    ),
+    top: Math.round(
+      (size / 2 + COUNT_BADGE.y) * DRAWING_SCALE - info.height / 2,
+    ),
   };
 }
 
@@ -91,9 +99,11 @@ async function renderCount(placeCount: number, size: number): Promise<OverlayOpt
 async function writePinImages(variant: PinVariant): Promise<string> {
   const name = getPinImageName(variant, variant.isSelected);
   const size = getPinImageSize(variant, variant.isSelected);
-const drawing = await sharp(Buffer.from(await createPinSvg(variant)))
+  const drawing = await sharp(Buffer.from(await createPinSvg(variant)))
     .composite(
-      variant.placeCount > 1 ? [await renderCount(variant.placeCount, size)] : [],
+      variant.placeCount > 1
+        ? [await renderCount(variant.placeCount, size)]
+        : [],
     )
     .toBuffer();
   for (const [suffix, scale] of Object.entries(SCALE_SUFFIXES)) {

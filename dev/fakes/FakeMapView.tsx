@@ -4,7 +4,13 @@ import { Pressable, View } from 'react-native';
 import type { MapViewProps } from '../../src/services/device/mapView';
 
 /** A map without geometry: it shows exactly `targetBounds`, and every pin. Tests fire `boundsChange` and `backgroundPress` on it. */
-export function FakeMapView({ targetBounds, pins, selectedPinId, onBoundsChange, onPinPress }: MapViewProps) {
+export function FakeMapView({
+  targetBounds,
+  pins,
+  selectedPinId,
+  onBoundsChange,
+  onPinPress,
+}: MapViewProps) {
   useEffect(() => onBoundsChange(targetBounds), [targetBounds, onBoundsChange]);
   return (
     <View testID="map">

@@ -6,12 +6,15 @@ import { useWindowDimensions } from 'react-native';
 import type { MapViewProps } from '../../../src/services/device/mapView';
 import {
   getPinImageName,
-  getPinImageSize, getPinZIndex,
+  getPinImageSize,
+  getPinZIndex,
 } from '../../../src/services/device/pinAppearance';
 import type { Coordinates } from '../../../src/utils/geo';
 import { getPreviewDevice } from '../previewDevice';
 import {
-  fitCamera, getCoordinatesAt, getPixelPosition,
+  fitCamera,
+  getCoordinatesAt,
+  getPixelPosition,
   getVisibleBounds,
   panCamera,
   zoomCamera,
@@ -81,7 +84,15 @@ export function PreviewMapView({
       className="map"
       data-testid="map"
       data-bounds={getVisibleBounds(camera, viewport).join(',')}
-      onClick={event => onBackgroundPress(getCoordinatesAt({ x: event.clientX, y: event.clientY }, camera, viewport))}
+      onClick={event =>
+        onBackgroundPress(
+          getCoordinatesAt(
+            { x: event.clientX, y: event.clientY },
+            camera,
+            viewport,
+          ),
+        )
+      }
       {...gestureHandlers}
     >
       <StreetGround camera={camera} viewport={viewport} />

@@ -47,8 +47,15 @@ export function getPixelPosition(
   };
 }
 
-export function getCoordinatesAt(pixel: Point, { x, y, scale }: Camera, { center }: Viewport): Coordinates {
-  return unproject({ x: x + (pixel.x - center.x) / scale, y: y + (pixel.y - center.y) / scale });
+export function getCoordinatesAt(
+  pixel: Point,
+  { x, y, scale }: Camera,
+  { center }: Viewport,
+): Coordinates {
+  return unproject({
+    x: x + (pixel.x - center.x) / scale,
+    y: y + (pixel.y - center.y) / scale,
+  });
 }
 
 export function fitCamera(

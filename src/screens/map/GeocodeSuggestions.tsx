@@ -11,7 +11,6 @@ import { Icon } from '../../components/Icon';
 import { SkeletonBlock, SkeletonGroup } from '../../components/Skeleton';
 import { RequestErrorView, StateView } from '../../components/StateView';
 import { Typography } from '../../components/Typography';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { isApiError } from '../../services/api/errors';
 import type { GeocodeResult } from '../../services/api/types';
 
@@ -114,13 +113,11 @@ function SuggestionContent({
 }
 
 export function GeocodeSuggestions(props: GeocodeSuggestionsProps) {
-  const marginBottom = useTabBarInset();
   return (
     <Card
       elevation="high"
       hasPadding={false}
       className="mx-5 mt-2 shrink border border-border"
-      style={{ marginBottom }}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"

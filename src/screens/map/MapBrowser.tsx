@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -61,7 +62,10 @@ export function MapBrowser({
   );
   useAndroidBack(selected !== null, clearSelection);
 
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
+  // A sheet is a modal, and would stay above whatever screen opens next.
+  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
+
   function changeFilter(nextFilter: VerdictFilter): void {
     clearSelection();
     setFilter(nextFilter);
@@ -73,7 +77,15 @@ export function MapBrowser({
 
   return (
     <View className="flex-1 bg-background">
-<PinMap targetBounds={targetBounds} viewBounds={viewBounds} stacks={stacks} selected={selected} bottomInset={tabBarTop} onBoundsChange={onBoundsChange} onSelectionChange={onSelectionChange} />
+      <PinMap
+        targetBounds={targetBounds}
+        viewBounds={viewBounds}
+        stacks={stacks}
+        selected={selected}
+        bottomInset={tabBarTop}
+        onBoundsChange={onBoundsChange}
+        onSelectionChange={onSelectionChange}
+      />
       <MapSearch
         areaId={areaInView?.id}
         onSelectResult={result => showBounds(getFittedBounds(result.bbox))}

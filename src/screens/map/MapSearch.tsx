@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import {
   Keyboard,
@@ -12,10 +13,12 @@ import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGeocodeQuery } from '../../hooks/useGeocodeQuery';
 import { useRetainedData } from '../../hooks/useRetainedData';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { GeocodeResult } from '../../services/api/types';
 import { GeocodeSuggestions } from './GeocodeSuggestions';
 import { useAndroidBack } from './useAndroidBack';
 
+const KEYBOARD_GAP = 8;
 const DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
@@ -35,6 +38,7 @@ export function MapSearch({
   children,
 }: MapSearchProps) {
   const insets = useSafeAreaInsets();
+  const tabBarInset = useTabBarInset();
   const [text, setText] = useState('');
   // `submitted` takes the first result as soon as it arrives.
   const [mode, setMode] = useState<'closed' | 'editing' | 'submitted'>(
@@ -57,6 +61,8 @@ export function MapSearch({
     setText('');
   }, []);
   useAndroidBack(mode !== 'closed', close);
+  // Closes on leaving the tab, so that the suggestions do not hide the card of "Open in Map".
+  useFocusEffect(useCallback(() => close, [close]));
 
   const selectResult = useCallback(
     (result: GeocodeResult) => {
@@ -103,7 +109,11 @@ export function MapSearch({
       {mode === 'closed' ? (
         children
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.suggestions}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={KEYBOARD_GAP}
+          style={[styles.suggestions, { marginBottom: tabBarInset }]}
+        >
           <GeocodeSuggestions
             hasQuery={hasQuery}
             results={results}

@@ -23,7 +23,15 @@ interface PinMapProps {
 }
 
 /** The device's map with one pin per stack. A tap on or next to a pin selects it; any other tap clears the selection. */
-export function PinMap({ targetBounds, viewBounds, stacks, selected, bottomInset, onBoundsChange, onSelectionChange }: PinMapProps) {
+export function PinMap({
+  targetBounds,
+  viewBounds,
+  stacks,
+  selected,
+  bottomInset,
+  onBoundsChange,
+  onSelectionChange,
+}: PinMapProps) {
   const { MapView } = useDeviceServices();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -52,7 +60,9 @@ export function PinMap({ targetBounds, viewBounds, stacks, selected, bottomInset
       showsUserPosition={isLocationGranted}
       onBoundsChange={onBoundsChange}
       onPinPress={selectPin}
-      onBackgroundPress={point => selectPin(findPinNear(pins, point, viewBounds, width)?.id)}
+      onBackgroundPress={point =>
+        selectPin(findPinNear(pins, point, viewBounds, width)?.id)
+      }
     />
   );
 }

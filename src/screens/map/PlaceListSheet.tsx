@@ -37,17 +37,12 @@ export function PlaceListSheet({
   const message = STATUS_MESSAGES[status];
   const isTall = places.length > MAX_FITTED_ROW_COUNT;
 
-  function openPlace(placeId: string): void {
-    onClose();
-    onOpenPlace(placeId);
-  }
-
   const renderRow = (place: LocatedPlace) => (
     <PlaceRow
       place={place}
       subtitle={formatStreetAndCategory(place)}
       dateStyle="relative"
-      onPress={openPlace}
+      onPress={onOpenPlace}
     />
   );
   const notice = message ? (

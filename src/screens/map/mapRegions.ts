@@ -9,7 +9,8 @@ import {
 import {
   containsPoint,
   findAreaContaining,
-  getDistanceMeters, type Coordinates,
+  getDistanceMeters,
+  type Coordinates,
 } from '../../utils/geo';
 import type { LocatedPlace } from './placeStacks';
 
@@ -73,9 +74,19 @@ export function listPlacesInView(
 }
 
 /** Returns the nearest pin whose touch target holds `point`, on a map that is `mapWidth` points wide. */
-export function findPinNear(pins: MapPin[], point: Coordinates, [west, , east]: BoundingBox, mapWidth: number): MapPin | undefined {
+export function findPinNear(
+  pins: MapPin[],
+  point: Coordinates,
+  [west, , east]: BoundingBox,
+  mapWidth: number,
+): MapPin | undefined {
   const radiusDegrees = ((east - west) * TOUCH_RADIUS) / mapWidth;
-  const radiusMeters = getDistanceMeters(point, { ...point, lng: point.lng + radiusDegrees });
+  const radiusMeters = getDistanceMeters(point, {
+    ...point,
+    lng: point.lng + radiusDegrees,
+  });
   const [nearestPin] = sortByDistance(pins, point, pin => pin);
-  return nearestPin && getDistanceMeters(point, nearestPin) <= radiusMeters ? nearestPin : undefined;
+  return nearestPin && getDistanceMeters(point, nearestPin) <= radiusMeters
+    ? nearestPin
+    : undefined;
 }

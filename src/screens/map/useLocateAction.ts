@@ -19,8 +19,8 @@ export function useLocateAction(
   const showToast = useShowToast();
   const { status, request, openSettings } = usePermission('location');
   // A count, so that a `start` batched with the end of the previous one still reruns the effect.
-const [pendingCount, setPendingCount] = useState(0);
-const isLocating = pendingCount > 0;
+  const [pendingCount, setPendingCount] = useState(0);
+  const isLocating = pendingCount > 0;
   const { position, isLive, hasFailed } = useCurrentPosition({
     isEnabled: isLocating,
   });

@@ -8,7 +8,11 @@ import { useIsDarkTheme } from '../../theme/colors';
 import { getBoundsCenter } from '../../utils/bounds';
 import type { BoundingBox } from '../api/types';
 import type { MapPin, MapViewProps } from './mapView';
-import { getPinImageName, getPinImageSize, getPinZIndex } from './pinAppearance';
+import {
+  getPinImageName,
+  getPinImageSize,
+  getPinZIndex,
+} from './pinAppearance';
 import { PIN_IMAGES } from './pinImages';
 
 const CAMERA_DURATION_MS = 450;
@@ -54,11 +58,17 @@ interface PinMarkerProps extends MapPin {
   onPress(pinId: string): void;
 }
 
-const PinMarker = memo(function PinMarkerView({ isSelected, onPress, ...pin }: PinMarkerProps) {
+const PinMarker = memo(function PinMarkerView({
+  isSelected,
+  onPress,
+  ...pin
+}: PinMarkerProps) {
   const image = PIN_IMAGES[getPinImageName(pin, isSelected)];
   const imageSize = getPinImageSize(pin, isSelected);
   const markerProps = {
-    coordinate: { latitude: pin.lat, longitude: pin.lng }, anchor: CENTER_ANCHOR, zIndex: getPinZIndex(pin, isSelected),
+    coordinate: { latitude: pin.lat, longitude: pin.lng },
+    anchor: CENTER_ANCHOR,
+    zIndex: getPinZIndex(pin, isSelected),
     tracksViewChanges: false,
     stopPropagation: true,
     onPress: () => onPress(pin.id),
@@ -154,11 +164,16 @@ export function NativeMapView({
       pitchEnabled={false}
       onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
-      onPress={({ nativeEvent: { coordinate } }) => onBackgroundPress({ lat: coordinate.latitude, lng: coordinate.longitude })}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onBackgroundPress({
+          lat: coordinate.latitude,
+          lng: coordinate.longitude,
+        })
+      }
     >
       {pins.map(pin => {
         const isSelected = pin.id === selectedPinId;
-        
+
         return (
           <PinMarker
             // Android reads `zIndex` only when it creates the marker.
@@ -172,4 +187,3 @@ export function NativeMapView({
     </PlatformMap>
   );
 }
-

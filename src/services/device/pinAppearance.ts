@@ -1,6 +1,5 @@
 import type { MapPin } from './mapView';
 
-
 /** Larger counts share one image, such as "9+". */
 export const MAX_PIN_COUNT = 9;
 
@@ -23,6 +22,9 @@ export function getPinZIndex(pin: MapPin, isSelected: boolean): number {
 }
 
 /** Returns the image's side in points. It is tight, because a transparent margin would take taps from neighboring pins. */
-export function getPinImageSize({ placeCount }: Pick<MapPin, 'placeCount'>, isSelected: boolean): number {
+export function getPinImageSize(
+  { placeCount }: Pick<MapPin, 'placeCount'>,
+  isSelected: boolean,
+): number {
   return isSelected || placeCount > 1 ? 48 : 32;
 }
