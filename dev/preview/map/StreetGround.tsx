@@ -3,7 +3,7 @@ import type { Camera, Viewport } from './projection';
 
 const GROUND_COLORS = {
   light: { land: '#EFEAE1', street: '#FFFFFF', park: '#D5E8CC' },
-  dark: { land: '#26231F', street: '#38342F', park: '#263627' },
+  dark: { land: '#171513', street: '#2B2824', park: '#1B281D' },
 };
 const GRID_ANGLE_DEGREES = 24;
 const TILE_SIZE = 600;

@@ -26,8 +26,8 @@ const RESULT_KINDS: Record<
 const SKELETON_ROW_COUNT = 3;
 
 interface GeocodeSuggestionsProps {
-  /** False while the text is too short to search for. */
-  hasQuery: boolean;
+  /** Shown instead of results while the text cannot be searched for. */
+  hint: string | null;
   results: readonly GeocodeResult[] | undefined;
   error: unknown;
   onRetry(): void;
@@ -63,16 +63,16 @@ function SuggestionRow({
 }
 
 function SuggestionContent({
-  hasQuery,
+  hint,
   results,
   error,
   onRetry,
   onSelectResult,
 }: GeocodeSuggestionsProps) {
-  if (!hasQuery) {
+  if (hint) {
     return (
       <Typography variant="small" color="textMuted" className="px-4 py-2">
-        Type a neighborhood, street, address or postcode.
+        {hint}
       </Typography>
     );
   }

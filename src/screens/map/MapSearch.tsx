@@ -15,13 +15,16 @@ import { useGeocodeQuery } from '../../hooks/useGeocodeQuery';
 import { useRetainedData } from '../../hooks/useRetainedData';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { GeocodeResult } from '../../services/api/types';
+import {
+  getQueryHint,
+  normalizeQuery,
+  QUERY_DEBOUNCE_MS,
+} from '../../utils/queryText';
 import { GeocodeSuggestions } from './GeocodeSuggestions';
 import { useAndroidBack } from './useAndroidBack';
 
 const KEYBOARD_GAP = 8;
-const DEBOUNCE_MS = 300;
-const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_LENGTH = 200;
+const EMPTY_FIELD_HINT = 'Type a neighborhood, street, address or postcode.';
 
 interface MapSearchProps {
   /** The area whose results come first. */
@@ -44,15 +47,12 @@ export function MapSearch({
   const [mode, setMode] = useState<'closed' | 'editing' | 'submitted'>(
     'closed',
   );
-  const trimmedText = text.trim();
-  const debouncedText = useDebouncedValue(trimmedText, DEBOUNCE_MS);
-  const queryText = mode === 'submitted' ? trimmedText : debouncedText;
-  const hasQuery = mode !== 'closed' && trimmedText.length >= MIN_QUERY_LENGTH;
-  const query = useGeocodeQuery(
-    hasQuery && queryText.length >= MIN_QUERY_LENGTH
-      ? { q: queryText, areaId }
-      : null,
-  );
+  const typedQuery = normalizeQuery(text);
+  const hint = getQueryHint(typedQuery);
+  const validQuery = hint ? null : typedQuery;
+  const debouncedQuery = useDebouncedValue(validQuery, QUERY_DEBOUNCE_MS);
+  const q = mode === 'submitted' ? validQuery : validQuery && debouncedQuery;
+  const query = useGeocodeQuery(q ? { q, areaId } : null);
   const results = useRetainedData(query)?.results;
 
   const close = useCallback(() => {
@@ -97,13 +97,12 @@ export function MapSearch({
         <SearchField
           label="Address or neighborhood"
           value={text}
-          maxLength={MAX_QUERY_LENGTH}
           onFocus={() => setMode('editing')}
           onChangeText={nextText => {
             setText(nextText);
             setMode('editing');
           }}
-          onSubmitEditing={() => (hasQuery ? setMode('submitted') : close())}
+          onSubmitEditing={() => (text ? setMode('submitted') : close())}
         />
       </View>
       {mode === 'closed' ? (
@@ -115,7 +114,7 @@ export function MapSearch({
           style={[styles.suggestions, { marginBottom: tabBarInset }]}
         >
           <GeocodeSuggestions
-            hasQuery={hasQuery}
+            hint={typedQuery ? hint : EMPTY_FIELD_HINT}
             results={results}
             error={query.error}
             onRetry={query.refetch}

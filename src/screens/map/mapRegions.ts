@@ -15,7 +15,7 @@ import {
 import type { LocatedPlace } from './placeStacks';
 
 const STREET_SPAN_METERS = 350;
-const CITY_CENTER_SPAN_METERS = 900;
+const CITY_CENTER_SPAN_METERS = 1200;
 const FIT_MARGIN_RATIO = 0.05;
 /** Half of a 44-point touch target. */
 const TOUCH_RADIUS = 22;

@@ -1,9 +1,10 @@
 import type { Neighborhood, VerdictCounts } from '../../services/api/types';
+import { foldText } from '../../utils/foldText';
 
 export type NeighborhoodOrder = 'name' | 'cleanest';
 
 /** Neighborhoods with fewer rated places rank below all others. */
-export const MIN_RANKED_PLACE_COUNT = 20;
+const MIN_RANKED_PLACE_COUNT = 20;
 /** The normal quantile for a 95% confidence interval. */
 const Z_SCORE = 1.96;
 
@@ -60,23 +61,14 @@ export function sortNeighborhoods(
   return order === 'name' ? byName : byName.sort(compareCleanestFirst);
 }
 
-function splitIntoWords(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’.]/g, '')
-    .replace(/&/g, ' and ')
-    .split(/[\s,/()-]+/);
-}
-
 /** Keeps the names that contain every word of `text`, ignoring case, accents, punctuation and spaces. */
 export function filterNeighborhoods(
   neighborhoods: readonly Neighborhood[],
   text: string,
 ): Neighborhood[] {
-  const words = splitIntoWords(text);
+  const words = text.split(/\s+/).map(word => foldText(word).letters);
   return neighborhoods.filter(({ name }) => {
-    const compactName = splitIntoWords(name).join('');
-    return words.every(word => compactName.includes(word));
+    const { letters } = foldText(name);
+    return words.every(word => letters.includes(word));
   });
 }
