@@ -30,5 +30,9 @@ IS_SIMILAR_NAME = f"""
 """
 
 # Conditions on `search_entries`. The lookup in `terms` finds a superset, which the rest reduces.
-HAS_ALL_WORDS = "terms @@ :terms AND words @@ :all_words AND name_words @@ :any_word"
+# GIN intersects separate conditions about twice as fast as the operands of one tsquery.
+HAS_ALL_WORDS = """
+    terms @@ :first_terms AND terms @@ :second_terms AND terms @@ :last_terms
+    AND terms @@ :name_terms AND words @@ :all_words AND name_words @@ :any_word
+"""
 HAS_ALL_WORDS_IN_NAME = "name_words @@ :all_words"

@@ -91,11 +91,17 @@ def build_word_parameters(
         if len(spellings_by_word) > 1 and UNINDEXED_ADDRESS_WORDS.isdisjoint(group_words):
             address_terms = [_format_term(spelling, get_address_term) for spelling in spellings]
             term_queries.append("|".join([name_terms, *address_terms]))
+    any_name_term = "|".join(name_term_queries) or None
+    # Three words select few enough entries. With fewer words, a condition is repeated.
+    lookups: Sequence[str | None] = term_queries * 2 or (any_name_term, any_name_term)
     indexes = range(1, len(words))
     tails = [" ".join(get_canonical_words(words[index:])) for index in indexes]
     return {
-        "terms": _join_with_and([*term_queries, "|".join(name_term_queries)]),
-        "all_words": _join_with_and(word_queries),
+        "first_terms": lookups[0],
+        "second_terms": lookups[1],
+        "last_terms": lookups[-1],
+        "name_terms": any_name_term,
+        "all_words": "&".join([f"({query})" for query in word_queries]) or None,
         "any_word": "|".join(word_queries) or None,
         "typed_words": _format_array(spellings_by_word),
         "spelled_words": _format_array(spelled_words),
@@ -118,7 +124,3 @@ def _format_words(spelling: Spelling) -> str:
 def _format_term(spelling: Spelling, get_term: Callable[[str], str]) -> str:
     word = max(spelling.words, key=len)
     return get_term(word) + (":*" if spelling.is_prefix and len(word) < TERM_LENGTH else "")
-
-
-def _join_with_and(queries: Sequence[str]) -> str | None:
-    return "(" + ")&(".join(queries) + ")" if any(queries) else None

@@ -46,7 +46,8 @@ async def fetch_spellings(
     spellings = get_typed_spellings(words)
     long_words = [word for word in spellings if len(word) >= MIN_LENGTH_FOR_ONE_EDIT]
     correctable_words = list(filter(str.isalpha, long_words))[:MAX_CORRECTED_WORD_COUNT]
-    candidates = await _fetch_candidates(connection, correctable_words)
+    pairs_by_joined_word = {"".join(pair): pair for pair in pairwise(words)}
+    candidates = await _fetch_candidates(connection, correctable_words, pairs_by_joined_word)
     suspect_words = [word for word in correctable_words if word not in candidates]
     # A misspelling can be a known word, but an unknown word is the likelier cause.
     if not suspect_words and len(spellings) <= MAX_WORD_COUNT_FOR_KNOWN_WORDS:
@@ -56,9 +57,9 @@ async def fetch_spellings(
         spellings[word] += [
             Spelling(parts) for parts in _list_splits(word) if candidates.issuperset(parts)
         ]
-    for pair in pairwise(words):
-        for word in get_canonical_words(pair):
-            spellings[word] += _list_spellings(["".join(pair)])
+    for joined_word in candidates.intersection(pairs_by_joined_word):
+        for word in get_canonical_words(pairs_by_joined_word[joined_word]):
+            spellings[word] += _list_spellings([joined_word])
     if words[-1] in spellings:
         spellings[words[-1]] += _list_completions(words[-1])
     # A lone letter is often a stray keystroke or stands for "&".
@@ -69,16 +70,18 @@ def _is_lone_letter(word: str) -> bool:
     return len(word) == 1 and word in ascii_lowercase
 
 
-async def _fetch_candidates(connection: AsyncConnection, words: Sequence[str]) -> set[str]:
-    if not words:
-        return set()
-    first_halves, reversed_second_halves = zip(*map(split_in_half, words), strict=True)
+async def _fetch_candidates(
+    connection: AsyncConnection, words: Sequence[str], joined_words: Iterable[str]
+) -> set[str]:
+    """Return the known words among `joined_words`, and those similar to or part of `words`."""
+    halves = list(map(split_in_half, words))
     parameters = {
         "words": words,
         "max_distances": list(map(_get_max_distance, words)),
-        "first_halves": list(first_halves),
-        "reversed_second_halves": list(reversed_second_halves),
+        "first_halves": [first_half for first_half, _ in halves],
+        "reversed_second_halves": [second_half for _, second_half in halves],
         "exact_words": [
+            *joined_words,
             *(transposed for word in words for transposed in list_transpositions(word)),
             *(part for word in words for parts in _list_splits(word) for part in parts),
         ],
