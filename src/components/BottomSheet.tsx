@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   Keyboard,
@@ -23,6 +24,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useThemeColors } from '../theme/colors';
+import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
 // withTiming completes immediately under Reduce Motion.
@@ -35,7 +37,7 @@ interface BottomSheetProps {
   isOpen: boolean;
   onClose(): void;
   title: string;
-  /** A control at the end of the title row. */
+  /** A control at the end of the title row, in place of the button that closes the sheet. */
   accessory?: ReactNode;
   /** Uses a fixed height, which a FlashList needs. Otherwise the sheet fits its content. */
   isTall?: boolean;
@@ -156,11 +158,13 @@ function SheetPanel({
                 <Typography
                   role="heading"
                   variant="subtitle"
-                  className="shrink"
+                  className={accessory ? 'shrink' : 'flex-1'}
                 >
                   {title}
                 </Typography>
-                {accessory}
+                {accessory ?? (
+                  <IconButton icon={X} label="Done" onPress={onClose} />
+                )}
               </View>
             </View>
           </GestureDetector>

@@ -117,7 +117,7 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
           <Typography
             variant="caption"
             color="textMuted"
-            numberOfLines={2}
+            numberOfLines={3}
             className="-mt-px"
           >
             {renderHighlights(

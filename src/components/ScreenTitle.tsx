@@ -3,6 +3,9 @@ import { View } from 'react-native';
 
 import { Typography } from './Typography';
 
+/** The title does not scroll, so larger text would leave no room for the content. */
+const MAX_FONT_SCALE = 1.5;
+
 interface ScreenTitleProps {
   title: string;
   subtitle?: string;
@@ -17,7 +20,7 @@ export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
         <Typography
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="shrink"
         >
           {title}
@@ -25,7 +28,11 @@ export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
         {accessory}
       </View>
       {subtitle ? (
-        <Typography color="textMuted" className="-mt-0.5">
+        <Typography
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="-mt-0.5"
+        >
           {subtitle}
         </Typography>
       ) : null}

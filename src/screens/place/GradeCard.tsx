@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import clsx from 'clsx';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -13,6 +14,9 @@ import {
   type DisplayedPlace,
 } from './gradeText';
 
+/** The chip's height at about 140% text size, above which words no longer fit beside the badge. */
+const MAX_INLINE_CHIP_HEIGHT = 40;
+
 interface GradeCardProps {
   place: DisplayedPlace;
   /** Rendered below the grade. */
@@ -20,16 +24,23 @@ interface GradeCardProps {
 }
 
 export function GradeCard({ place, children }: GradeCardProps) {
+  const [isStacked, setIsStacked] = useState(false);
   const { headline, details } = getGradeText(place);
   const dateText = getInspectionDateText(place);
   const isOld =
     place.inspectionDate !== null && isOldInspection(place.inspectionDate);
   return (
     <Card testID="grade-card" className="gap-3.5">
-      <View className="flex-row items-center gap-4">
+      <View className={clsx('gap-4', !isStacked && 'flex-row items-center')}>
         <GradeBadge badge={place.badge} verdict={place.verdict} size="detail" />
-        <View className="flex-1">
-          <VerdictChip verdict={place.verdict} size="large" />
+        <View className="shrink grow">
+          <View
+            onLayout={({ nativeEvent }) =>
+              setIsStacked(nativeEvent.layout.height > MAX_INLINE_CHIP_HEIGHT)
+            }
+          >
+            <VerdictChip verdict={place.verdict} size="large" />
+          </View>
           <Typography variant="name" className="mt-2">
             {headline}
           </Typography>

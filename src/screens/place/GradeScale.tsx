@@ -22,12 +22,12 @@ export function GradeScale({ scale, stepIndex }: GradeScaleProps) {
       accessible
       role="img"
       aria-label={`Scale: ${stepLabels.join(', ')}`}
-      className="flex-row gap-1"
+      className="flex-row flex-wrap gap-x-1 gap-y-2"
     >
       {scale.map((step, index) => {
         const isCurrent = index === stepIndex;
         return (
-          <View key={step.label} className="flex-1 gap-1">
+          <View key={step.label} className="max-w-full grow gap-1">
             <View
               className={clsx('h-2 rounded-full', !isCurrent && 'opacity-25')}
               style={{

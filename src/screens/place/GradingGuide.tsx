@@ -58,7 +58,7 @@ export function GradingGuide({
       >
         <ScrollView contentContainerClassName="gap-3 px-5 pb-4">
           <Typography variant="small" color="textMuted">
-            {area.name} · {area.authority}
+            Source: {area.authority}
           </Typography>
           <ScaleLegend scale={area.scale} stepIndex={stepIndex} />
           <Notice>

@@ -12,7 +12,7 @@ import { VERDICT_STYLES } from '../../theme/verdictStyles';
 import type { ChartLayout } from './chartLayout';
 import { describeInspection } from './inspectionText';
 
-const PLOT_HEIGHT = 90;
+const PLOT_HEIGHT = 96;
 const LABEL_HEIGHT = 16;
 const POINT_RADIUS = 5.5;
 
@@ -95,7 +95,7 @@ function ChartPlot({ layout: { bands, points } }: { layout: ChartLayout }) {
             {bands.length === 0 && (
               <ChartLabel
                 x={x}
-                y={y > neighborY ? y + 16 : y - 7}
+                y={y > neighborY ? y + 17 : y - 8}
                 text={String(inspection.score)}
               />
             )}

@@ -9,7 +9,7 @@ function HistoryBlocks() {
     <View className="mt-3 gap-3">
       <SkeletonBlock className="h-5 w-44 rounded-full" />
       <Card className="gap-3">
-        <SkeletonBlock className="h-[90px] rounded-md" />
+        <SkeletonBlock className="h-24 rounded-md" />
         <SkeletonBlock className="mt-2 h-3.5 w-2/5 rounded-full" />
         <SkeletonBlock className="h-2.5 w-4/5 rounded-full" />
       </Card>
