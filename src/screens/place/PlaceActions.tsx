@@ -4,18 +4,28 @@ import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import type { RootScreenProps } from '../../navigation/types';
 import type { PlaceSummary } from '../../services/api/types';
+import { SaveButton } from './actions/SaveButton';
+import { ShareButton } from './actions/ShareButton';
 import { getCoordinates } from './placeLocation';
 
 interface PlaceActionsProps {
   place: PlaceSummary;
+  /** The source no longer lists the place, so it has no pin. */
+  isRemoved: boolean;
   navigation: RootScreenProps<'PlaceDetail'>['navigation'];
 }
 
-export function PlaceActions({ place, navigation }: PlaceActionsProps) {
+export function PlaceActions({
+  place,
+  isRemoved,
+  navigation,
+}: PlaceActionsProps) {
   const coordinates = getCoordinates(place);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {coordinates && (
+      <SaveButton place={place} className="grow" />
+      <ShareButton place={place} className="grow" />
+      {coordinates && !isRemoved && (
         <ActionButton
           label="Open in Map"
           variant="secondary"

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   createInspection,
@@ -158,6 +158,14 @@ describe('loading and failures', () => {
     fixtureServer.configure({ failure: null });
     await pressButton('Retry');
     expect(await screen.findByText('Inspection history')).toBeOnTheScreen();
+  });
+
+  test('a failed refresh keeps the details and says so', async () => {
+    const { queryClient } = await renderPlace(british);
+    fixtureServer.configure({ failure: 'unavailable' });
+    await act(() => queryClient.refetchQueries({ queryKey: ['place'] }));
+    expect(await screen.findByText(/were loaded earlier/)).toBeOnTheScreen();
+    expect(screen.getByText('What was checked')).toBeOnTheScreen();
   });
 
   test('an unknown ID leads back to an empty search', async () => {

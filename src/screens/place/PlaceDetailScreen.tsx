@@ -1,14 +1,16 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinX from 'lucide-react-native/icons/map-pin-x';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Notice } from '../../components/Notice';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { RequestErrorView, StateView } from '../../components/StateView';
 import { useAreasQuery } from '../../hooks/useAreasQuery';
-import { usePlaceQuery } from '../../hooks/usePlaceQuery';
 import type { RootScreenProps } from '../../navigation/types';
-import { isApiError } from '../../services/api/errors';
+import { getErrorMessage, isApiError } from '../../services/api/errors';
+import { SavedPlaceNotices } from '../saved/SavedPlaceNotices';
 import { GradeSummary } from './GradeSummary';
 import { PlaceActions } from './PlaceActions';
 import { PlaceFootnotes } from './PlaceFootnotes';
@@ -16,7 +18,7 @@ import { PlaceHeader } from './PlaceHeader';
 import { PlaceSections } from './PlaceSections';
 import { PlaceSkeleton, SectionsSkeleton } from './PlaceSkeletons';
 import { PlaceTopBar } from './PlaceTopBar';
-import { useListedPlace } from './useListedPlace';
+import { useDisplayedPlace } from './useDisplayedPlace';
 
 /** The scroll offset at which the first line of the heading is under the top bar. */
 const TITLE_SCROLL_OFFSET = 36;
@@ -26,65 +28,86 @@ function PlaceDetailContent({
   navigation,
   route,
 }: RootScreenProps<'PlaceDetail'>) {
-  const { placeId } = route.params;
-  const { data, error, isFetching, refetch } = usePlaceQuery(placeId);
-  const listedPlace = useListedPlace(placeId);
+  const { place, detail, savedPlace, error, isLoading, refetch } =
+    useDisplayedPlace(route.params.placeId);
   const areasQuery = useAreasQuery();
   const { bottom } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const isNotFound = isApiError(error, 'place_not_found');
-  const detail = isNotFound ? undefined : data;
-  const place = detail ?? (error ? undefined : listedPlace);
-  const area = areasQuery.data?.find(({ id }) => id === place?.areaId);
+  // A snapshot has no step on the area's scale, and the area's refresh date does not apply to it.
+  const isSnapshotOnly = !detail && error !== null;
+  const area = isSnapshotOnly
+    ? undefined
+    : areasQuery.data?.find(({ id }) => id === place?.areaId);
+
+  function retry(): void {
+    refetch();
+    void areasQuery.refetch();
+  }
 
   function renderContent(): ReactElement {
     if (place) {
       return (
         <View className="gap-3 px-5">
           <PlaceHeader place={place} />
+          {savedPlace && (
+            <SavedPlaceNotices
+              savedPlace={savedPlace}
+              error={error}
+              onRetry={retry}
+            />
+          )}
+          {!savedPlace && error && (
+            <Notice
+              icon={CloudAlert}
+              action={{ label: 'Retry', onPress: retry }}
+            >
+              {getErrorMessage(error)} These details were loaded earlier.
+            </Notice>
+          )}
           <GradeSummary place={place} area={area} />
-          <PlaceActions place={place} navigation={navigation} />
-          {detail ? (
+          <PlaceActions
+            place={place}
+            isRemoved={Boolean(savedPlace?.notFoundAt)}
+            navigation={navigation}
+          />
+          {detail && (
             <PlaceSections
               place={detail}
               area={area}
-              onOpenPlace={id =>
-                navigation.push('PlaceDetail', { placeId: id })
+              onOpenPlace={placeId =>
+                navigation.push('PlaceDetail', { placeId })
               }
             />
-          ) : (
-            <SectionsSkeleton />
           )}
+          {!detail && !error && <SectionsSkeleton />}
           <PlaceFootnotes area={area} />
         </View>
       );
     }
-    if (isNotFound) {
-      return (
-        <StateView
-          icon={MapPinX}
-          title="Place not found"
-          message="It may have closed or changed its name, or the link may be incomplete."
-          action={{
-            label: 'Search for a place',
-            onPress: () =>
-              navigation.popTo('Tabs', {
-                screen: 'Search',
-                params: { shouldFocus: true },
-              }),
-          }}
-        />
-      );
+    if (isLoading || !error) {
+      return <PlaceSkeleton />;
     }
-    return error && !isFetching ? (
+    return isApiError(error, 'place_not_found') ? (
+      <StateView
+        icon={MapPinX}
+        title="Place not found"
+        message="It may have closed or changed its name, or the link may be incomplete."
+        action={{
+          label: 'Search for a place',
+          onPress: () =>
+            navigation.popTo('Tabs', {
+              screen: 'Search',
+              params: { shouldFocus: true },
+            }),
+        }}
+      />
+    ) : (
       <RequestErrorView
         error={error}
         title="This place didn't load"
-        onRetry={() => Promise.all([refetch(), areasQuery.refetch()])}
+        onRetry={retry}
       />
-    ) : (
-      <PlaceSkeleton />
     );
   }
 

@@ -58,6 +58,7 @@ export function NearMeList({
     <PagedPlaceList
       searchQuery={searchQuery}
       results={results}
+      listName="nearMe"
       header={
         <>
           {header}

@@ -15,11 +15,15 @@ import type {
   PlaceSearchQuery,
   PlaceSearchResults,
 } from '../../hooks/usePlaceSearchQuery';
+import { useScrollRestoration } from '../../hooks/useScrollRestoration';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
+import type { RestorableList } from '../../services/storage/resumeState';
 import { joinParts } from '../../utils/text';
 
 // The default anchors the list to a row, which would scroll when a new search reorders the rows.
 const NO_SCROLL_ANCHOR = { disabled: true };
+
+const getPlaceId = (place: FoundPlace) => place.id;
 
 interface PagedPlaceListProps {
   searchQuery: PlaceSearchQuery;
@@ -31,6 +35,8 @@ interface PagedPlaceListProps {
   emptyView: ReactElement;
   /** Shown in place of skeletons while the search cannot start. */
   blockedView?: ReactElement | null;
+  /** Stores the scroll position under this name, for the next launch. */
+  listName?: RestorableList;
 }
 
 function StaleResultsNotice({
@@ -87,6 +93,7 @@ export function PagedPlaceList({
   header,
   emptyView,
   blockedView,
+  listName,
 }: PagedPlaceListProps) {
   const listRef = useRef<FlashListRef<FoundPlace>>(null);
   const isOnline = useIsOnline();
@@ -95,6 +102,13 @@ export function PagedPlaceList({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [results?.query]);
+  // After the effect above, so that a restored position is not reset.
+  const scrollProps = useScrollRestoration(
+    listName ?? null,
+    listRef,
+    results?.places,
+    getPlaceId,
+  );
 
   const { data, error, hasNextPage, isFetching, refetch } = searchQuery;
 
@@ -119,7 +133,8 @@ export function PagedPlaceList({
       ref={listRef}
       testID="place-list"
       data={results?.places}
-      keyExtractor={place => place.id}
+      keyExtractor={getPlaceId}
+      {...scrollProps}
       renderItem={({ item }) => renderPlace(item)}
       ListHeaderComponent={
         <View>
