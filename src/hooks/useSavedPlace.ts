@@ -16,7 +16,7 @@ interface SavedPlaceState {
  * and a grade change counts as seen when the caller unmounts.
  */
 export function useSavedPlace(placeId: string): SavedPlaceState {
-  const { savedPlaces, status, refreshSnapshots, markGradesSeen } =
+  const { savedPlaces, status, refreshSnapshots, markGradeSeen } =
     useSavedPlaces();
   const { data, dataUpdatedAt, error, errorUpdatedAt } = usePlaceQuery(placeId);
   const savedPlace = savedPlaces.get(placeId);
@@ -33,7 +33,7 @@ export function useSavedPlace(placeId: string): SavedPlaceState {
 
   const markChangeSeen = useEffectEvent(() => {
     if (savedPlace?.previousGrade) {
-      void markGradesSeen([savedPlace]);
+      void markGradeSeen(savedPlace);
     }
   });
   useEffect(() => () => markChangeSeen(), []);

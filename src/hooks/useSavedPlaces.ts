@@ -8,7 +8,7 @@ import {
   getSavedPlacesStore,
   insertSavedPlace,
   omitSavedPlace,
-  recordSeenGrades,
+  recordSeenGrade,
   type PlaceResponse,
   type SavedPlaces,
 } from '../services/storage/savedPlaces';
@@ -21,7 +21,7 @@ interface SavedPlacesActions {
   /** Shows a toast with Undo. */
   removeSavedPlace(savedPlace: SavedPlace): Promise<boolean>;
   refreshSnapshots(responses: readonly PlaceResponse[]): Promise<boolean>;
-  markGradesSeen(displayedPlaces: readonly SavedPlace[]): Promise<boolean>;
+  markGradeSeen(displayedPlace: SavedPlace): Promise<boolean>;
 }
 
 interface SavedPlacesState extends SavedPlacesActions {
@@ -54,8 +54,8 @@ export function useSavedPlaces(): SavedPlacesState {
       },
       refreshSnapshots: responses =>
         update(places => applyPlaceResponses(places, responses)),
-      markGradesSeen: displayedPlaces =>
-        update(places => recordSeenGrades(places, displayedPlaces)),
+      markGradeSeen: displayedPlace =>
+        update(places => recordSeenGrade(places, displayedPlace)),
     };
   }, [update, showToast]);
   return { savedPlaces: value, status, reload, ...actions };

@@ -5,6 +5,7 @@ import { useDeviceServices } from '../contexts/ServicesContext';
 import { getPersistentStore } from '../services/storage/persistentStore';
 import {
   getScrollPositionDefinition,
+  storeResumeValue,
   type RestorableList,
   type ScrollPosition,
 } from '../services/storage/resumeState';
@@ -37,9 +38,8 @@ export function useScrollRestoration<Item>(
   getItemId: (item: Item) => string,
 ): ScrollRestorationProps {
   const { storage } = useDeviceServices();
-  const store =
-    listName &&
-    getPersistentStore(storage, getScrollPositionDefinition(listName));
+  const definition = listName && getScrollPositionDefinition(listName);
+  const store = definition && getPersistentStore(storage, definition);
   const [pendingPosition, setPendingPosition] = useState<ScrollPosition | null>(
     null,
   );
@@ -76,10 +76,9 @@ export function useScrollRestoration<Item>(
   function storePosition(): void {
     const list = listRef.current;
     const firstItem = list?.props.data?.[0];
-    if (list && firstItem) {
+    if (definition && list && firstItem) {
       const position = getScrollPosition(list, getItemId(firstItem));
-      // The user did not ask for this write, so its failure is not reported.
-      store?.update(() => position).catch(() => undefined);
+      storeResumeValue(storage, definition, position);
     }
   }
 

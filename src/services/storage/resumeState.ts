@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import type { StoreDefinition } from './persistentStore';
+import type { KeyValueStorage } from '../device/types';
+import { getPersistentStore, type StoreDefinition } from './persistentStore';
 
 const tabNameSchema = z.enum(['Search', 'Map', 'Scan', 'Saved']);
 
@@ -32,4 +33,15 @@ export function getScrollPositionDefinition(
     schema: scrollPositionSchema,
     defaultValue: null,
   };
+}
+
+/** The user did not ask for this write, so its failure is not reported. */
+export function storeResumeValue<Value>(
+  storage: KeyValueStorage,
+  definition: StoreDefinition<Value>,
+  value: Value,
+): void {
+  getPersistentStore(storage, definition)
+    .update(() => value)
+    .catch(() => undefined);
 }

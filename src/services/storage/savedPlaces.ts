@@ -89,6 +89,7 @@ function setSeenGrade(
   };
 }
 
+/** Ignores a response that is older than the entry, or whose place is invalid. */
 function applyResponse(
   savedPlace: SavedPlace,
   { place, receivedAtMs }: PlaceResponse,
@@ -114,38 +115,30 @@ function applyResponse(
     : savedPlace;
 }
 
-/** Applies `updateEntry` for each change whose place is saved. Returns `places` itself if no entry changed. */
-function updateEntries<Change extends { placeId: string }>(
+/** Refreshes the snapshots of the places that are still saved. Returns `places` itself if no entry changed. */
+export function applyPlaceResponses(
   places: SavedPlaces,
-  changes: readonly Change[],
-  updateEntry: (savedPlace: SavedPlace, change: Change) => SavedPlace,
+  responses: readonly PlaceResponse[],
 ): SavedPlaces {
   let updatedPlaces: Map<string, SavedPlace> | undefined;
-  for (const change of changes) {
-    const savedPlace = places.get(change.placeId);
-    const updatedPlace = savedPlace && updateEntry(savedPlace, change);
+  for (const response of responses) {
+    const savedPlace = places.get(response.placeId);
+    const updatedPlace = savedPlace && applyResponse(savedPlace, response);
     if (updatedPlace && updatedPlace !== savedPlace) {
       updatedPlaces ??= new Map(places);
-      updatedPlaces.set(change.placeId, updatedPlace);
+      updatedPlaces.set(response.placeId, updatedPlace);
     }
   }
   return updatedPlaces ?? places;
 }
 
-/** Refreshes snapshots. A response that is older than its snapshot is ignored. */
-export function applyPlaceResponses(
+/** Records the grade in `displayedPlace` as seen. A grade that has changed again since then remains a change. */
+export function recordSeenGrade(
   places: SavedPlaces,
-  responses: readonly PlaceResponse[],
+  { placeId, snapshot }: SavedPlace,
 ): SavedPlaces {
-  return updateEntries(places, responses, applyResponse);
-}
-
-/** Records the grades in `displayedPlaces` as seen. A grade that has changed again since then remains a change. */
-export function recordSeenGrades(
-  places: SavedPlaces,
-  displayedPlaces: readonly SavedPlace[],
-): SavedPlaces {
-  return updateEntries(places, displayedPlaces, (savedPlace, { snapshot }) =>
-    setSeenGrade(savedPlace, snapshot),
-  );
+  const savedPlace = places.get(placeId);
+  return savedPlace
+    ? new Map(places).set(placeId, setSeenGrade(savedPlace, snapshot))
+    : places;
 }
