@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, {
   Defs,
   G,
@@ -70,6 +71,7 @@ export const StreetPanorama = memo(function StreetPanoramaView(size: {
       {...size}
       viewBox={`0 0 ${PANORAMA_WIDTH} ${PANORAMA_HEIGHT}`}
       preserveAspectRatio="none"
+      style={styles.overlap}
     >
       <Defs>
         <LinearGradient id="sky" x1={0} y1={0} x2={0} y2={1}>
@@ -96,3 +98,6 @@ export const StreetPanorama = memo(function StreetPanoramaView(size: {
     </Svg>
   );
 });
+
+// Adjacent copies would otherwise leave an antialiased line between them.
+const styles = StyleSheet.create({ overlap: { marginRight: -1 } });

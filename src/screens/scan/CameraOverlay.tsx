@@ -16,7 +16,8 @@ import { SurroundingsState } from './SurroundingsState';
 import type { Compass } from './useCompass';
 import type { Surroundings } from './useSurroundings';
 
-const COMPASS_HINT = 'Low compass accuracy. Wave in a figure\u00a08.';
+const COMPASS_HINT =
+  'Low compass accuracy. Wave your phone in a figure\u00a08.';
 const PROGRESS_PILLS = {
   locating: { icon: LocateFixed, text: 'Finding your location' },
   loading: { icon: ScanLine, text: 'Loading places' },
@@ -97,7 +98,7 @@ export function CameraOverlay({
     >
       <View
         pointerEvents="none"
-        className="flex-row items-start justify-between gap-2 px-5 pb-2"
+        className="flex-row items-start justify-between gap-1.5 px-3 pb-2 min-[360px]:px-5"
       >
         <View className="shrink flex-row pt-0.5">
           {compass.isInaccurate ? (

@@ -13,11 +13,11 @@ import type { Surroundings } from './useSurroundings';
 const NOTICES = {
   camera: {
     icon: CameraOff,
-    text: "The camera isn't available, so nearby places are shown as a list.",
+    text: "The camera isn't available. Here's a list instead.",
   },
   compass: {
     icon: Compass,
-    text: "The compass isn't available, so nearby places are shown as a list.",
+    text: "The compass isn't available. Here's a list instead.",
   },
 };
 
@@ -49,7 +49,7 @@ export function ListFallback({
         header={
           <Notice
             icon={icon}
-            action={onRetry && { label: 'Try again', onPress: onRetry }}
+            action={onRetry && { label: 'Retry', onPress: onRetry }}
             className="mx-5 mb-1 mt-2"
           >
             {text}

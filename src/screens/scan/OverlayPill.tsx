@@ -28,7 +28,7 @@ export function OverlayPill({
   return (
     <View
       className={clsx(
-        'min-h-[34px] shrink items-center gap-1.5 rounded-2xl bg-overlay/80 px-3.5 py-2',
+        'min-h-[34px] shrink items-center gap-1.5 rounded-2xl bg-overlay/80 px-3 py-2',
         isIconTrailing ? 'flex-row-reverse' : 'flex-row',
       )}
     >

@@ -143,7 +143,7 @@ describe('hardware', () => {
     const { device } = await openScan({ hasCamera: false });
     await screen.findByText(/The camera isn't available/);
     await changeDevice(device, { hasCamera: true });
-    await pressButton('Try again');
+    await pressButton('Retry');
     await expectNorthLabel();
   });
 

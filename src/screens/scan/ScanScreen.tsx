@@ -83,7 +83,7 @@ export function ScanScreen({ navigation }: TabScreenProps<'Scan'>) {
       <PermissionState
         icon={ScanLine}
         title="Point at a street, read its grades"
-        message="Scan asks for your camera and location to label places, and the picture never leaves your phone."
+        message="Scan uses your camera and location, and the picture never leaves your phone."
         action={{ label: 'Continue', onPress: requestPermissions }}
       />
     );

@@ -49,19 +49,6 @@ function createTarget(
   return { place, distanceMeters, bearingDegrees };
 }
 
-/** Inserts `target` before the first entry that is farther by more than `toleranceMeters`. */
-function insertByDistance(
-  targets: ScanTarget[],
-  target: ScanTarget,
-  toleranceMeters: number,
-): void {
-  const thresholdMeters = target.distanceMeters + toleranceMeters;
-  const index = targets.findIndex(
-    other => other.distanceMeters > thresholdMeters,
-  );
-  targets.splice(index === -1 ? targets.length : index, 0, target);
-}
-
 /** Returns the places within range, nearest first. `previousTargets` supplies the hysteresis for range, bearing and order. */
 export function computeTargets(
   places: readonly NearbyPlace[],
@@ -70,18 +57,32 @@ export function computeTargets(
 ): ScanTarget[] {
   const unvisitedPlaces = new Map(places.map(place => [place.id, place]));
   const targets: ScanTarget[] = [];
+  let maxDistanceMeters = 0;
+
+  /** Inserts `target` before the first entry that is farther by more than `toleranceMeters`. */
+  function insertTarget(target: ScanTarget, toleranceMeters: number): void {
+    const thresholdMeters = target.distanceMeters + toleranceMeters;
+    // Targets arrive almost in order, so most need no search.
+    const index =
+      maxDistanceMeters > thresholdMeters
+        ? targets.findIndex(other => other.distanceMeters > thresholdMeters)
+        : targets.length;
+    targets.splice(index, 0, target);
+    maxDistanceMeters = Math.max(maxDistanceMeters, target.distanceMeters);
+  }
+
   for (const previousTarget of previousTargets) {
     const place = unvisitedPlaces.get(previousTarget.place.id);
     unvisitedPlaces.delete(previousTarget.place.id);
     const target = place && createTarget(place, position, previousTarget);
     if (target) {
-      insertByDistance(targets, target, GPS_NOISE_METERS);
+      insertTarget(target, GPS_NOISE_METERS);
     }
   }
   for (const place of unvisitedPlaces.values()) {
     const target = createTarget(place, position, undefined);
     if (target) {
-      insertByDistance(targets, target, 0);
+      insertTarget(target, 0);
     }
   }
   return targets;
