@@ -18,12 +18,14 @@ interface AppProps {
 /** The entry point must provide safe-area insets above this component. */
 export function App({ services, config }: AppProps) {
   const [queryClient] = useState(createQueryClient);
+  const [hasCrashed, setHasCrashed] = useState(false);
   const isDarkTheme = useIsDarkTheme();
 
   function handleRenderError(): void {
     // A cached response may have caused the error, and the splash screen would cover the message.
     queryClient.clear();
     void services.hideSplash();
+    setHasCrashed(true);
   }
 
   return (
@@ -35,7 +37,7 @@ export function App({ services, config }: AppProps) {
           config={config}
           queryClient={queryClient}
         >
-          <AppNavigation />
+          <AppNavigation shouldResume={!hasCrashed} />
         </AppProviders>
       </ErrorBoundary>
     </GestureHandlerRootView>

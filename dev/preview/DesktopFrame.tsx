@@ -11,6 +11,13 @@ import { getPreviewDevice } from './previewDevice';
 
 const CAMERA_RESULTS = ['requestable', 'granted', 'blocked', 'unavailable'];
 const LOCATION_RESULTS = [...CAMERA_RESULTS, 'approximate'];
+const SAMPLE_URLS = [
+  '',
+  'placard://scan',
+  'placard://search',
+  'placard://p/nyc-50800001',
+  'placard://unknown',
+];
 const LOCATIONS = [
   ...FIXTURE_AREAS,
   { name: 'Outside coverage', center: { lat: 48.8566, lng: 2.3522 } },
@@ -94,6 +101,12 @@ export function DesktopFrame() {
           stateKey="isStorageWritable"
         />
         <NumberControl label="Text scale" stateKey="textScale" step={0.25} />
+        <h2>Links and shortcuts</h2>
+        <SelectControl
+          label="Open"
+          stateKey="incomingUrl"
+          options={SAMPLE_URLS}
+        />
         <h2>Shared messages and opened links</h2>
         {outputs.length === 0 && <p>Nothing yet.</p>}
         {outputs

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { MapScreen } from '../screens/map/MapScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PillTabBar } from './PillTabBar';
@@ -19,6 +20,7 @@ export function MainTabs() {
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Scan" component={ScanScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
     </Tab.Navigator>
   );
 }

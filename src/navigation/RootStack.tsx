@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { UnknownLinkScreen } from '../screens/link/UnknownLinkScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
 
@@ -11,6 +13,8 @@ export function RootStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
     </Stack.Navigator>
   );
 }

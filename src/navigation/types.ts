@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PlaceDetail: { placeId: string };
   Settings: undefined;
+  UnknownLink: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
