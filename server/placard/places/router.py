@@ -1,9 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query, Request, Response
 
 from placard.caching import forbid_caching
-from placard.database import DatabaseConnection
+from placard.database import DatabaseConnection, open_connection
 from placard.errors import (
     DatabaseUnavailableError,
     InvalidParameterError,
@@ -26,16 +26,18 @@ router = APIRouter(
 
 @router.get("")
 async def list_places(
-    parameters: Annotated[PlaceListParameters, Query()], connection: DatabaseConnection
+    parameters: Annotated[PlaceListParameters, Query()], request: Request
 ) -> PlaceList:
     """Search by name with `q`, or list the places in `bbox`. Exactly one of the two is required."""
-    if parameters.bbox is not None:
-        bbox = parse_bounding_box(parameters.bbox)
-        return await list_places_in_bounds(connection, bbox, parameters.verdict)
-    assert parameters.q is not None
-    return await search_places(
-        connection, parameters.q, parameters.area_id, parameters.limit, parameters.offset
-    )
+    # Not a dependency, whose resolution would add about 5% to the time of a search.
+    async with open_connection(request) as connection:
+        if parameters.bbox is not None:
+            bbox = parse_bounding_box(parameters.bbox)
+            return await list_places_in_bounds(connection, bbox, parameters.verdict)
+        assert parameters.q is not None
+        return await search_places(
+            connection, parameters.q, parameters.area_id, parameters.limit, parameters.offset
+        )
 
 
 @router.get("/nearby")
