@@ -12,7 +12,8 @@ export function useRetainedData<Data>({
   data,
   error,
   isEnabled,
-}: UseQueryResult<Data>): Data | undefined {
+}: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isEnabled'>):
+  Data | undefined {
   const showToast = useShowToast();
   const [previousData, setPreviousData] = useState(data);
   const retainedData = data ?? (isEnabled ? previousData : undefined);
