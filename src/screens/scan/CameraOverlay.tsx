@@ -98,7 +98,7 @@ export function CameraOverlay({
     >
       <View
         pointerEvents="none"
-        className="flex-row items-start justify-between gap-1.5 px-3 pb-2 min-[360px]:px-5"
+        className="flex-row items-start justify-between gap-2 px-5 pb-2"
       >
         <View className="shrink flex-row pt-0.5">
           {compass.isInaccurate ? (

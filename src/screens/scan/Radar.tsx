@@ -14,8 +14,8 @@ import {
   type ScanTarget,
 } from './targets';
 
-const RADIUS = 36;
-const RANGE_RADIUS = 33;
+const RADIUS = 38;
+const RANGE_RADIUS = 34;
 const SVG_FRAME = {
   width: 2 * RADIUS,
   height: 2 * RADIUS,
