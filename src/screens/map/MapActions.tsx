@@ -21,8 +21,11 @@ export function MapActions({
 }: MapActionsProps) {
   const colors = useThemeColors();
   return (
-    <View pointerEvents="box-none" className="flex-row items-center gap-2">
-      <View pointerEvents="box-none" className="flex-1 flex-row">
+    <View
+      pointerEvents="box-none"
+      className="flex-row flex-wrap-reverse items-center justify-end gap-x-2"
+    >
+      <View pointerEvents="box-none" className="max-w-full grow flex-row">
         <FilterPill
           label="Neighborhoods"
           icon={Layers}

@@ -33,6 +33,9 @@ interface MapBrowserProps {
   selection: MapSelection | null;
   locateAction: LocateAction;
   onBoundsChange(bounds: BoundingBox): void;
+  /** Moves the map and keeps the selection. */
+  onTargetChange(bounds: BoundingBox): void;
+  /** Moves the map and clears the selection. */
   onShowBounds(bounds: BoundingBox): void;
   onSelectionChange(selection: MapSelection | null): void;
   onOpenPlace(placeId: string): void;
@@ -44,6 +47,7 @@ export function MapBrowser({
   selection,
   locateAction,
   onBoundsChange,
+  onTargetChange,
   onShowBounds,
   onSelectionChange,
   onOpenPlace,
@@ -84,6 +88,7 @@ export function MapBrowser({
         selected={selected}
         bottomInset={tabBarTop}
         onBoundsChange={onBoundsChange}
+        onTargetChange={onTargetChange}
         onSelectionChange={onSelectionChange}
       />
       <MapSearch

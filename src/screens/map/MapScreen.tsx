@@ -68,6 +68,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
         selection={selection}
         locateAction={locateAction}
         onBoundsChange={onBoundsChange}
+        onTargetChange={setTargetBounds}
         onShowBounds={showBounds}
         onSelectionChange={setSelection}
         onOpenPlace={openPlace}

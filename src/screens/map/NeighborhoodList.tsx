@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { FilterPill } from '../../components/FilterPill';
 import { SearchField } from '../../components/SearchField';
@@ -21,8 +20,34 @@ const ORDER_OPTIONS: { value: NeighborhoodOrder; label: string }[] = [
   { value: 'name', label: 'A to Z' },
   { value: 'cleanest', label: 'Cleanest first' },
 ];
-// By default FlashList follows the first visible row to its new index after sorting or filtering.
-const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface OrderPickerProps {
+  order: NeighborhoodOrder;
+  onChange(order: NeighborhoodOrder): void;
+}
+
+function OrderPicker({ order, onChange }: OrderPickerProps) {
+  return (
+    <View className="gap-1.5 px-5 pt-1">
+      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+        {ORDER_OPTIONS.map(({ value, label }) => (
+          <FilterPill
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={order === value}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </View>
+      {order === 'cleanest' && (
+        <Typography variant="footnote" color="textMuted">
+          Neighborhoods with fewer rated places rank lower.
+        </Typography>
+      )}
+    </View>
+  );
+}
 
 interface NeighborhoodListProps {
   area: Area;
@@ -36,6 +61,7 @@ export function NeighborhoodList({
   onChooseArea,
 }: NeighborhoodListProps) {
   const { data, error, refetch } = useNeighborhoodsQuery(area.id);
+  const listRef = useRef<FlatList<Neighborhood>>(null);
   const [text, setText] = useState('');
   const [order, setOrder] = useState<NeighborhoodOrder>('name');
   const sortedNeighborhoods = useMemo(
@@ -77,46 +103,26 @@ export function NeighborhoodList({
 
   return (
     <View className="flex-1">
-      <View className="gap-2 px-5">
+      <View className="px-5 pb-1">
         <SearchField
           label="Filter neighborhoods"
           value={text}
-          onChangeText={setText}
+          onChangeText={nextText => {
+            setText(nextText);
+            listRef.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
         />
-        <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-          {ORDER_OPTIONS.map(({ value, label }) => (
-            <FilterPill
-              key={value}
-              role="radio"
-              label={label}
-              isSelected={order === value}
-              onPress={() => setOrder(value)}
-            />
-          ))}
-        </View>
       </View>
-      <FlashList
-        // A new order starts at the top.
-        key={order}
+      <FlatList
+        ref={listRef}
         data={neighborhoods}
         keyExtractor={neighborhood => neighborhood.id}
         renderItem={({ item }) => (
           <NeighborhoodRow neighborhood={item} onPress={onSelect} />
         )}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          order === 'cleanest' && neighborhoods.length > 0 ? (
-            <Typography
-              variant="footnote"
-              color="textMuted"
-              className="px-5 pt-1.5"
-            >
-              Neighborhoods with fewer rated places rank lower.
-            </Typography>
-          ) : null
-        }
+        ListHeaderComponent={<OrderPicker order={order} onChange={setOrder} />}
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={
           neighborhoods.length > 0 ? (
@@ -127,7 +133,7 @@ export function NeighborhoodList({
             >
               {area.boundaryAttribution}
             </Typography>
-          ) : null
+          ) : undefined
         }
       />
     </View>

@@ -5,12 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceServices } from '../../contexts/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
 import type { BoundingBox } from '../../services/api/types';
-import { findPinNear } from './mapRegions';
+import { findPinNear, getUncoveringBounds } from './mapRegions';
 import { createPins, getStackId, type PlaceStack } from './placeStacks';
 import type { MapSelection, SelectedStack } from './useSelectableStacks';
 
 /** The search field and the filter bar at the default text size. */
 const TOP_CONTROLS_HEIGHT = 104;
+/** The card and the buttons above it, with room for the selected pin, at the default text size. */
+const COVERED_HEIGHTS = { place: 210, stack: 270 };
+const MAX_COVERED_RATIO = 0.8;
 
 interface PinMapProps {
   targetBounds: BoundingBox;
@@ -19,6 +22,7 @@ interface PinMapProps {
   selected: SelectedStack | null;
   bottomInset: number;
   onBoundsChange(bounds: BoundingBox): void;
+  onTargetChange(bounds: BoundingBox): void;
   onSelectionChange(selection: MapSelection | null): void;
 }
 
@@ -30,36 +34,56 @@ export function PinMap({
   selected,
   bottomInset,
   onBoundsChange,
+  onTargetChange,
   onSelectionChange,
 }: PinMapProps) {
   const { MapView } = useDeviceServices();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isLocationGranted = usePermission('location').status === 'granted';
   const pins = useMemo(() => createPins(stacks), [stacks]);
 
-  // Read through a ref, so that a new response does not render every memoized marker again.
-  const stacksRef = useRef(stacks);
+  const padding = {
+    top: insets.top + TOP_CONTROLS_HEIGHT,
+    bottom: bottomInset,
+  };
+
+  function selectPin(pinId: string | undefined): void {
+    const stack = pinId && stacks.get(pinId);
+    onSelectionChange(stack ? { stack } : null);
+    if (stack) {
+      const coveredHeight =
+        stack.length > 1 ? COVERED_HEIGHTS.stack : COVERED_HEIGHTS.place;
+      const coveredRatio = Math.min(
+        MAX_COVERED_RATIO,
+        (coveredHeight * fontScale) / (height - padding.top - padding.bottom),
+      );
+      const bounds = getUncoveringBounds(viewBounds, stack[0], coveredRatio);
+      if (bounds) {
+        onTargetChange(bounds);
+      }
+    }
+  }
+
+  // Markers get a stable callback, so that a new response does not render every memoized marker again.
+  const selectPinRef = useRef(selectPin);
   useLayoutEffect(() => {
-    stacksRef.current = stacks;
-  }, [stacks]);
-  const selectPin = useCallback(
-    (pinId: string | undefined) => {
-      const stack = pinId && stacksRef.current.get(pinId);
-      onSelectionChange(stack ? { stack } : null);
-    },
-    [onSelectionChange],
+    selectPinRef.current = selectPin;
+  });
+  const handlePinPress = useCallback(
+    (pinId: string) => selectPinRef.current(pinId),
+    [],
   );
 
   return (
     <MapView
       targetBounds={targetBounds}
-      padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: bottomInset }}
+      padding={padding}
       pins={pins}
       selectedPinId={selected && getStackId(selected.featuredPlace)}
       showsUserPosition={isLocationGranted}
       onBoundsChange={onBoundsChange}
-      onPinPress={selectPin}
+      onPinPress={handlePinPress}
       onBackgroundPress={point =>
         selectPin(findPinNear(pins, point, viewBounds, width)?.id)
       }

@@ -80,7 +80,7 @@ export function PlacePreviewCard({
         hasPadding={false}
         className="shrink border border-border"
       >
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} className="rounded-2xl">
           <Pressable
             role="button"
             aria-label={accessibilityLabel}

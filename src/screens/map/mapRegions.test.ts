@@ -7,6 +7,7 @@ import {
   findAreaInView,
   findPinNear,
   getStreetBounds,
+  getUncoveringBounds,
   listPlacesInView,
 } from './mapRegions';
 
@@ -53,4 +54,13 @@ describe('findPinNear', () => {
       expectedId,
     );
   });
+});
+
+test.each([
+  ['moves the view for a covered point', 41, [0, 38.5, 10, 48.5]],
+  ['keeps the view for a point above the card', 43, null],
+])('getUncoveringBounds %s', (_, lat, expected) => {
+  expect(getUncoveringBounds([0, 40, 10, 50], { lat, lng: 5 }, 0.25)).toEqual(
+    expected,
+  );
 });

@@ -1,6 +1,7 @@
 import type { Area, BoundingBox } from '../../services/api/types';
 import type { MapPin } from '../../services/device/mapView';
 import {
+  clampBounds,
   createBoundsAround,
   expandBounds,
   getBoundsCenter,
@@ -89,4 +90,16 @@ export function findPinNear(
   return nearestPin && getDistanceMeters(point, nearestPin) <= radiusMeters
     ? nearestPin
     : undefined;
+}
+
+/** Returns `view` moved just enough to lift `point` out of its lowest `coveredRatio`, or null if it is already above that. */
+export function getUncoveringBounds(
+  [west, south, east, north]: BoundingBox,
+  point: Coordinates,
+  coveredRatio: number,
+): BoundingBox | null {
+  const latOffset = point.lat - (south + (north - south) * coveredRatio);
+  return latOffset < 0
+    ? clampBounds([west, south + latOffset, east, north + latOffset])
+    : null;
 }
