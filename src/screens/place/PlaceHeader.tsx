@@ -24,7 +24,8 @@ export function PlaceHeader({ place }: { place: PlaceSummary }) {
       <Typography variant="small" color="textMuted" selectable>
         {joinParts([
           CATEGORY_LABELS[place.category],
-          place.address || `${place.areaName} · Address not published`,
+          place.address || place.areaName,
+ !place.streetAddress && 'Street address not published',
         ])}
       </Typography>
     </View>
