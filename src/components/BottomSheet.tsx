@@ -157,7 +157,8 @@ function SheetPanel({
               <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
                 <Typography
                   role="heading"
-                  variant="subtitle" maxFontSizeMultiplier={1.5}
+                  variant="subtitle"
+                  maxFontSizeMultiplier={1.5}
                   className={accessory ? 'shrink' : 'flex-1'}
                 >
                   {title}

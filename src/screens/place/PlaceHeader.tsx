@@ -25,7 +25,7 @@ export function PlaceHeader({ place }: { place: PlaceSummary }) {
         {joinParts([
           CATEGORY_LABELS[place.category],
           place.address || place.areaName,
- !place.streetAddress && 'Street address not published',
+          !place.streetAddress && 'Street address not published',
         ])}
       </Typography>
     </View>

@@ -41,6 +41,13 @@ describe('the Near me list', () => {
     expect(device.getState().outputs).toMatchObject([{ type: 'settings' }]);
   });
 
+  test('an offline retry without a position leaves no error behind', async () => {
+    const { device } = await renderApp({ device: { isOnline: false } });
+    await pressButton('Retry');
+    await act(() => device.setState({ isOnline: true }));
+    expect(await screen.findByText('See grades around you')).toBeOnTheScreen();
+  });
+
   test('a missing position fix is explained until one arrives', async () => {
     const { device } = await renderApp({
       device: { ...GRANTED, hasPositionFix: false },

@@ -8,12 +8,12 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { StateView } from '../../components/StateView';
 import { useAreasQuery } from '../../hooks/useAreasQuery';
 import { usePlaceSearchQuery } from '../../hooks/usePlaceSearchQuery';
-import { useRetainedData } from '../../hooks/useRetainedData';
 import type { Area } from '../../services/api/types';
 import { findAreaContaining, type Coordinates } from '../../utils/geo';
 import { formatStreetAndCategory } from '../../utils/placeText';
 import { joinParts } from '../../utils/text';
 import { PagedPlaceList } from './PagedPlaceList';
+import { useRetainedResults } from './useRetainedResults';
 import { useSearchOrigin } from './useSearchOrigin';
 
 const RADIUS_METERS = 5000;
@@ -52,7 +52,7 @@ export function NearMeList({
   const searchQuery = usePlaceSearchQuery(
     origin && { ...origin, radius: RADIUS_METERS },
   );
-  const results = useRetainedData(searchQuery);
+  const results = useRetainedResults(searchQuery);
   const nearestPlace = results?.places[0];
   return (
     <PagedPlaceList

@@ -114,7 +114,8 @@ export function PagedPlaceList({
 
   function renderEmptyState(): ReactElement {
     if (!isOnline) {
-      return <OfflineView onRetry={refetch} />;
+      // A disabled query has no request to repeat.
+      return <OfflineView onRetry={() => searchQuery.isEnabled && refetch()} />;
     }
     if (error && !isFetching) {
       return <RequestErrorView error={error} onRetry={refetch} />;
@@ -139,7 +140,7 @@ export function PagedPlaceList({
       ListHeaderComponent={
         <View>
           {header}
-          {results && results.places.length > 0 && (
+          {results && (
             <StaleResultsNotice searchQuery={searchQuery} results={results} />
           )}
         </View>

@@ -9,12 +9,12 @@ import {
   type FoundPlace,
   type PlaceSearchParameters,
 } from '../../hooks/usePlaceSearchQuery';
-import { useRetainedData } from '../../hooks/useRetainedData';
 import type { Area } from '../../services/api/types';
 import { formatCount, joinParts } from '../../utils/text';
 import { findHighlights } from './highlight';
 import { PagedPlaceList } from './PagedPlaceList';
 import { formatResultAddress } from './resultAddress';
+import { useRetainedResults } from './useRetainedResults';
 import { useSearchOrigin } from './useSearchOrigin';
 
 /** The API's maximum. */
@@ -92,7 +92,7 @@ export function SearchResults(props: SearchResultsProps) {
   const searchQuery = usePlaceSearchQuery(
     query === null ? null : getParameters(query),
   );
-  const results = useRetainedData(searchQuery);
+  const results = useRetainedResults(searchQuery);
 
   const { data } = searchQuery;
   useEffect(() => {
@@ -106,6 +106,8 @@ export function SearchResults(props: SearchResultsProps) {
 
   return (
     <PagedPlaceList
+      // Another scope starts at the top.
+      key={isNearMe ? 'nearMe' : area?.id}
       searchQuery={searchQuery}
       results={results}
       renderPlace={place => (

@@ -129,6 +129,16 @@ describe('failures', () => {
     expect(screen.getByText('Golden Heron Noodles')).toBeOnTheScreen();
   });
 
+  test('a failure after an empty result claims no earlier results', async () => {
+    await renderApp();
+    await typeQuery('no such place');
+    await screen.findByText('No places found');
+    fixtureServer.configure({ failure: 'unavailable' });
+    await typeQuery('heron');
+    await screen.findByText("That didn't load");
+    expect(screen.queryByText(/earlier results/)).toBeNull();
+  });
+
   test('previous results name their query and offer a retry', async () => {
     await renderHeronResults();
     fixtureServer.configure({ failure: 'unavailable' });
