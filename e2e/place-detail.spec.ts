@@ -1,13 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from './support/device';
-import { openPlaceByName } from './support/search';
-
-test.beforeEach(({ page }) => openApp(page));
+import { getSearchField, openPlaceByName } from './support/search';
 
 test('a place awaiting inspection is unrated, with a grey chip and no verdict', async ({
   page,
 }) => {
+  await openApp(page);
   await openPlaceByName(page, 'Thimble & Thyme');
 
   const card = page.getByTestId('grade-card');
@@ -21,6 +20,7 @@ test('a place awaiting inspection is unrated, with a grey chip and no verdict', 
 test('an Austin place has a score, history and a note about violations', async ({
   page,
 }) => {
+  await openApp(page);
   await openPlaceByName(page, 'Bluebonnet Ember Barbecue');
 
   await expect(
@@ -38,6 +38,7 @@ test('an Austin place has a score, history and a note about violations', async (
 test('a UK place has component scores and no history or violations', async ({
   page,
 }) => {
+  await openApp(page);
   await openPlaceByName(page, 'Saffron Wharf Kebab House');
 
   for (const label of ['Hygiene', 'Structure', 'Management']) {
@@ -50,9 +51,29 @@ test('a UK place has component scores and no history or violations', async ({
 });
 
 test('a cooked place lists three clean places nearby', async ({ page }) => {
+  await openApp(page);
   await openPlaceByName(page, 'Gilded Pigeon Diner');
 
   await expect(
     page.getByRole('button', { name: /, Clean, .*(ft|mi)$/ }),
   ).toHaveCount(3);
+});
+
+test('Open in Map shows the place on the Map tab', async ({ page }) => {
+  await openApp(page);
+  await openPlaceByName(page, 'Gilded Pigeon Diner');
+  await page.getByRole('button', { name: 'Open in Map' }).click();
+
+  await expect(
+    page.getByRole('tab', { name: 'Map', selected: true }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Gilded Pigeon Diner, grade C/i }).last(),
+  ).toBeVisible();
+});
+
+test('Back leads to the tabs after a cold-start link', async ({ page }) => {
+  await openApp(page, { incomingUrl: 'placard://p/nyc-50800001' });
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(getSearchField(page)).toBeVisible();
 });

@@ -1,7 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { openApp } from './support/device';
-import { getSearchField, searchForPlace } from './support/search';
+import { openApp, setDeviceState } from './support/device';
+import {
+  getSearchField,
+  openPlaceByName,
+  searchForPlace,
+} from './support/search';
 
 test('search by name shows a London takeaway with its rating, verdict and date', async ({
   page,
@@ -50,4 +54,22 @@ test('a superseded search request is cancelled', async ({ page }) => {
   const failedRequest = page.waitForEvent('requestfailed');
   await getSearchField(page).fill('kebab');
   expect((await failedRequest).url()).toContain('q=noodle');
+});
+
+test('the Search shortcut focuses the field on a cold start', async ({
+  page,
+}) => {
+  await openApp(page, { incomingUrl: 'placard://search' });
+  await expect(getSearchField(page)).toBeFocused();
+});
+
+test('the Search shortcut leaves a place for an empty, focused field', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openPlaceByName(page, 'Saffron Wharf Kebab House');
+
+  await setDeviceState(page, { incomingUrl: 'placard://search' });
+  await expect(getSearchField(page)).toBeFocused();
+  await expect(getSearchField(page)).toHaveValue('');
 });

@@ -103,8 +103,12 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
     <View className="flex-row items-center gap-3.5">
       <GradeBadge badge={place.badge} verdict={place.verdict} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-2">
-          <Typography variant="name" numberOfLines={3} className="flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Typography
+            variant="name"
+            numberOfLines={3}
+            className="shrink grow basis-[150px]"
+          >
             {renderHighlights(place.name, highlightRanges, 'name')}
           </Typography>
           {distance ? (
