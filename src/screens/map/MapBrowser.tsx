@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AreaChoices } from '../../components/AreaChoices';
 import { BottomSheet } from '../../components/BottomSheet';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../../hooks/useTabBarInset';
 import type { BoundingBox } from '../../services/api/types';
 import { VERDICTS } from '../../utils/labels';
-import { AreaChoices } from './AreaChoices';
 import { MapActions } from './MapActions';
 import { getAreaStartBounds, getFittedBounds } from './mapRegions';
 import { MapSearch } from './MapSearch';

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { AreaChoices } from '../../components/AreaChoices';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { usePermission } from '../../hooks/usePermission';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { Area } from '../../services/api/types';
-import { AreaChoices } from './AreaChoices';
 import type { LocateAction } from './useLocateAction';
 
 interface MapStartViewProps {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import { AreaChoices } from '../../components/AreaChoices';
 import { BottomSheet } from '../../components/BottomSheet';
 import { FilterPill } from '../../components/FilterPill';
 import type { Area, Neighborhood } from '../../services/api/types';
-import { AreaChoices } from './AreaChoices';
 import { NeighborhoodList } from './NeighborhoodList';
 
 interface NeighborhoodsSheetProps {

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { AreaList } from '../../components/AreaList';
-import { SkeletonBlock, SkeletonGroup } from '../../components/Skeleton';
-import { RequestErrorView } from '../../components/StateView';
-import { useAreasQuery } from '../../hooks/useAreasQuery';
+import { AreaList } from './AreaList';
+import { SkeletonBlock, SkeletonGroup } from './Skeleton';
+import { RequestErrorView } from './StateView';
+import { useAreasQuery } from '../hooks/useAreasQuery';
 
 const SKELETON_ROW_COUNT = 8;
 
