@@ -11,7 +11,11 @@ import {
 import { getDistanceMeters } from './geo';
 
 const LONDON = { lat: 51.5136, lng: -0.1325 };
-const createRange = (min, max) => fc.double({ min, max, noNaN: true });
+// Whole microdegrees, because arbitrary doubles include subnormal values that underflow when divided.
+const createRange = (min, max) =>
+  fc
+    .integer({ min: Math.round(min * 1e6), max: max * 1e6 })
+    .map(microdegrees => microdegrees / 1e6);
 const VIEWS = fc
   .tuple(
     createRange(-540, 540),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CHICAGO, LONDON } from '../../../dev/fixture-server/areas';
 import { FIXTURE_PLACES, fixtureServer, renderApp } from '../../../dev/testing';
@@ -10,6 +10,7 @@ import {
   renderMapTab,
   renderNewYorkMap,
 } from '../../../dev/testing/map';
+import { openPlace } from '../../../dev/testing/searchActions';
 
 const findPin = name => screen.findByRole('button', { name });
 const getPromptCount = device =>
@@ -99,19 +100,15 @@ describe('Open in Map', () => {
   const findSelectedPin = name =>
     screen.findByRole('button', { name, selected: true });
 
-  async function openFromSearch(placeName) {
+  async function openFromSearch(place) {
     await pressControl('Search', 'tab');
-    await fireEvent.changeText(
-      await screen.findByLabelText('Restaurant, cafe or takeaway'),
-      placeName,
-    );
-    await pressControl(new RegExp(`^${placeName}, grade`));
+    await openPlace(place);
     await pressControl('Open in Map');
   }
 
   test('centers and selects the place on the first visit', async () => {
     await renderApp();
-    await openFromSearch('Olive Tree Kitchen');
+    await openFromSearch(FIXTURE_PLACES.british);
     expect(
       await findSelectedPin('Olive Tree Kitchen, Clean'),
     ).toBeOnTheScreen();
@@ -121,7 +118,7 @@ describe('Open in Map', () => {
   test('shows a place that the filter hides', async () => {
     await renderNewYorkMap();
     await pressControl('Cooked', 'checkbox');
-    await openFromSearch('Golden Heron Noodles');
+    await openFromSearch(FIXTURE_PLACES.mid);
     await findSelectedPin('Golden Heron Noodles, Mid');
     await waitFor(() =>
       expect(getPinLabels()).toEqual([
@@ -133,11 +130,7 @@ describe('Open in Map', () => {
 
   test('shows a place that bounds results omit', async () => {
     await renderApp();
-    await fireEvent.changeText(
-      await screen.findByLabelText('Restaurant, cafe or takeaway'),
-      'heron',
-    );
-    await pressControl(/^Golden Heron Noodles, grade/);
+    await openPlace(FIXTURE_PLACES.mid);
     await screen.findByRole('button', { name: 'Open in Map' });
     fixtureServer.configure({ places: [FIXTURE_PLACES.clean] });
 
@@ -152,11 +145,11 @@ describe('Open in Map', () => {
 
   test('centers again on the same place', async () => {
     await renderApp();
-    await openFromSearch('Golden Heron Noodles');
+    await openFromSearch(FIXTURE_PLACES.mid);
     await panMapTo(CHICAGO.center);
     await pressControl('The Olive Tree, Mid');
 
-    await openFromSearch('Golden Heron Noodles');
+    await openFromSearch(FIXTURE_PLACES.mid);
     expect(
       await findSelectedPin('Golden Heron Noodles, Mid'),
     ).toBeOnTheScreen();

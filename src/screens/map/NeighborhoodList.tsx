@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { FilterPill } from '../../components/FilterPill';
+import { RadioPills } from '../../components/RadioPills';
 import { SearchField } from '../../components/SearchField';
 import { RequestErrorView, StateView } from '../../components/StateView';
 import { Typography } from '../../components/Typography';
@@ -11,15 +11,16 @@ import { useNeighborhoodsQuery } from '../../hooks/useNeighborhoodsQuery';
 import type { Area, Neighborhood } from '../../services/api/types';
 import {
   filterNeighborhoods,
+  NEIGHBORHOOD_ORDERS,
   sortNeighborhoods,
   type NeighborhoodOrder,
 } from './neighborhoodRanking';
 import { NeighborhoodRow, NeighborhoodRowSkeletons } from './NeighborhoodRow';
 
-const ORDER_OPTIONS: { value: NeighborhoodOrder; label: string }[] = [
-  { value: 'name', label: 'A to Z' },
-  { value: 'cleanest', label: 'Cleanest first' },
-];
+const ORDER_LABELS: Record<NeighborhoodOrder, string> = {
+  name: 'A to Z',
+  cleanest: 'Cleanest first',
+};
 
 interface OrderPickerProps {
   order: NeighborhoodOrder;
@@ -29,17 +30,13 @@ interface OrderPickerProps {
 function OrderPicker({ order, onChange }: OrderPickerProps) {
   return (
     <View className="gap-1.5 px-5 pt-1">
-      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-        {ORDER_OPTIONS.map(({ value, label }) => (
-          <FilterPill
-            key={value}
-            role="radio"
-            label={label}
-            isSelected={order === value}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
+      <RadioPills
+        label="Sort by"
+        options={NEIGHBORHOOD_ORDERS}
+        optionLabels={ORDER_LABELS}
+        selectedOption={order}
+        onSelect={onChange}
+      />
       {order === 'cleanest' && (
         <Typography variant="footnote" color="textMuted">
           Neighborhoods with fewer rated places rank lower.

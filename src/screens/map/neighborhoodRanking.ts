@@ -1,7 +1,8 @@
 import type { Neighborhood, VerdictCounts } from '../../services/api/types';
 import { foldText } from '../../utils/foldText';
 
-export type NeighborhoodOrder = 'name' | 'cleanest';
+export const NEIGHBORHOOD_ORDERS = ['name', 'cleanest'] as const;
+export type NeighborhoodOrder = (typeof NEIGHBORHOOD_ORDERS)[number];
 
 /** Neighborhoods with fewer rated places rank below all others. */
 const MIN_RANKED_PLACE_COUNT = 20;
