@@ -54,4 +54,3 @@ export function foldText(text: string): FoldedText {
   }
   return folded;
 }
-
