@@ -18,13 +18,17 @@ export interface PlaceResponse {
   receivedAtMs: number;
 }
 
-const DEFINITION = { key: 'savedPlace', version: 1, schema: savedPlaceSchema };
+export const SAVED_PLACES_COLLECTION = {
+  key: 'savedPlace',
+  version: 1,
+  schema: savedPlaceSchema,
+};
 
 export function getSavedPlacesStore(
   storage: KeyValueStorage,
 ): PersistentStore<SavedPlaces> {
-  return getSharedStore(storage, DEFINITION.key, () =>
-    createPersistentCollection(storage, DEFINITION),
+  return getSharedStore(storage, SAVED_PLACES_COLLECTION.key, () =>
+    createPersistentCollection(storage, SAVED_PLACES_COLLECTION),
   );
 }
 

@@ -2,7 +2,7 @@ import type { PlaceSummary } from '../../../services/api/types';
 import { isClosed } from '../../../services/storage/savedPlaces';
 import { formatDate } from '../../../utils/dates';
 import { VERDICT_LABELS } from '../../../utils/labels';
-import { formatGrade, getGradeNote } from '../../../utils/placeText';
+import { formatGrade } from '../../../utils/placeText';
 import { joinParts } from '../../../utils/text';
 
 /** `fetchedAt` is set on a saved snapshot, whose grade may be out of date. */
@@ -10,10 +10,13 @@ export type SharedPlace = PlaceSummary & { fetchedAt?: string };
 
 function formatGradeLine(place: SharedPlace): string {
   const grade = formatGrade(place);
-  const note = isClosed(place) ? place.gradeLabel : getGradeNote(place);
+  // The label of an unrated or closed place explains a grade such as "Z".
+  const needsLabel = place.verdict === 'unrated' || isClosed(place);
+  const isLabelNew = place.gradeLabel.toLowerCase() !== grade.toLowerCase();
   return joinParts([
     `Official grade: ${grade}`,
-    joinParts(note.split(' · ').filter(part => part !== grade)),
+    needsLabel && isLabelNew && place.gradeLabel,
+    place.status === 'new_rating_pending' && 'New rating pending',
   ]);
 }
 
