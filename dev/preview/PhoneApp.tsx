@@ -16,6 +16,7 @@ const SAFE_AREA_INSETS = { top: 52, right: 0, bottom: 34, left: 0 };
 
 const device = getPreviewDevice();
 const services = { ...createFakeServices(device), MapView: PreviewMapView };
+window.placardStorage = services.storage;
 const config: AppConfig = {
   // Vite proxies /api to PLACARD_API_URL.
   apiBaseUrl: '/api',

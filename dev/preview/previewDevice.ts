@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '../../src/services/device/types';
 import {
   createDeviceStore,
   DEFAULT_DEVICE_STATE,
@@ -10,6 +11,8 @@ declare global {
     /** The initial state, set by a Playwright init script. */
     placardDevicePreset?: Partial<DeviceState>;
     placardDevice?: DeviceStore;
+    /** The fake device's storage, for Playwright to seed and inspect. */
+    placardStorage: KeyValueStorage;
   }
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
@@ -97,6 +98,14 @@ function SheetPanel({
       return () => clearTimeout(timer);
     }
   }, [isOpen, progress, dragOffset, setIsMounted]);
+
+  // A link or shortcut can navigate away while the modal covers the app.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isOpen && !isFocused) {
+      onClose();
+    }
+  }, [isOpen, isFocused, onClose]);
 
   const panGesture = usePanGesture({
     activeOffsetY: 8,
