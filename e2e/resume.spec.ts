@@ -7,7 +7,9 @@ import { seedSavedPlaces } from './support/savedPlaces';
 /** Returns the label and offset of the row at a fixed point of the screen. */
 function getCenterRow(page) {
   return page.evaluate(() => {
-    const row = document.elementFromPoint(200, 450)?.closest('[role=button]');
+    const row = document
+      .elementFromPoint(200, 450)
+      ?.closest('[role=button][aria-label]');
     return row && [row.ariaLabel, Math.round(row.getBoundingClientRect().top)];
   });
 }

@@ -77,7 +77,9 @@ test('the analytics switch stops all events, also after a restart', async ({
   );
   await openSettings(page);
   await savedEvent;
-  const analyticsSwitch = page.getByRole('switch');
+  const analyticsSwitch = page.getByRole('switch', {
+    name: 'Share anonymous usage',
+  });
   await analyticsSwitch.click();
   await expect(analyticsSwitch).not.toBeChecked();
 

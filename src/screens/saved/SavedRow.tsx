@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
@@ -13,7 +13,10 @@ import type { SavedPlace } from '../../services/storage/savedPlaceSchema';
 import { useThemeColors } from '../../theme/colors';
 import { formatRowNote, formatRowSubtitle } from './snapshotText';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate', label: 'Open' },
+  { name: 'delete', label: 'Delete' },
+];
 
 interface SavedRowProps {
   savedPlace: SavedPlace;
@@ -34,8 +37,7 @@ function DeleteAction({
   return (
     <View aria-hidden={!isVisible} className="flex-row bg-cooked-fill">
       <Pressable
-        role="button"
-        aria-label="Delete"
+        accessibilityRole="button"
         onPress={onPress}
         style={({ pressed }) => [styles.action, pressed && styles.pressed]}
       >
@@ -69,12 +71,22 @@ export const SavedRow = memo(function SwipeableSavedRow({
     }
   }, [isRevealed, savedPlace.placeId]);
 
+  // Stable callbacks, because a new one rebuilds the swipeable's gestures and worklets.
+  const handleDragStart = useCallback(
+    () => onReveal(swipeableRef.current),
+    [onReveal],
+  );
+  const handleOpen = useCallback(() => setIsRevealed(true), []);
+  const handleClose = useCallback(() => setIsRevealed(false), []);
+
   const contentProps = {
     place: savedPlace.snapshot,
     subtitle: formatRowSubtitle(savedPlace),
     note: formatRowNote(savedPlace),
   };
   const { accessibilityLabel } = usePlaceRowText(contentProps);
+
+  const openPlace = () => onOpen(savedPlace.placeId);
 
   async function deletePlace(): Promise<void> {
     if (!(await onDelete(savedPlace))) {
@@ -86,29 +98,40 @@ export const SavedRow = memo(function SwipeableSavedRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onReveal(swipeableRef.current)}
-      onSwipeableWillOpen={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={handleClose}
       renderRightActions={() => (
         <DeleteAction isVisible={isRevealed} onPress={deletePlace} />
       )}
     >
-      <Pressable
+      {/* eslint-disable-next-line react-native-a11y/no-nested-touchables -- Gesture Handler's iOS button exposes no accessibility actions, so this View represents it. */}
+      <View
+        accessible
         role="button"
         aria-label={accessibilityLabel}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && deletePlace()
+          nativeEvent.actionName === 'delete' ? deletePlace() : openPlace()
         }
-        onPress={() => onOpen(savedPlace.placeId)}
-        style={({ pressed }) => ({
-          backgroundColor: pressed ? colors.surfaceMuted : colors.background,
-        })}
       >
-        <View className="mx-5 border-b border-border py-[13.5px]">
-          <PlaceRowContent {...contentProps} />
+        <View aria-hidden>
+          <Pressable
+            role="none"
+            accessible={false}
+            onPress={openPlace}
+            style={({ pressed }) => ({
+              backgroundColor: pressed
+                ? colors.surfaceMuted
+                : colors.background,
+            })}
+          >
+            <View className="mx-5 border-b border-border py-[13.5px]">
+              <PlaceRowContent {...contentProps} />
+            </View>
+          </Pressable>
         </View>
-      </Pressable>
+      </View>
     </ReanimatedSwipeable>
   );
 });

@@ -39,7 +39,8 @@ function AnalyticsSwitch() {
           {ANALYTICS_LABEL}
         </Typography>
         <Switch
-          aria-label={ANALYTICS_LABEL}
+          // Switch does not map `aria-label` to its native label.
+          accessibilityLabel={ANALYTICS_LABEL}
           value={preferences.isAnalyticsEnabled}
           onValueChange={isAnalyticsEnabled => {
             void updatePreferences(current => ({

@@ -54,12 +54,12 @@ export function SettingsScreen() {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScreenContainer>
-      <View className="flex-row items-center gap-3 px-5 pb-2 pt-1">
+      <View className="flex-row items-center gap-3 border-b border-border px-5 pb-2 pt-1">
         <BackButton />
         <Typography
           role="heading"
-          variant="title"
-          maxFontSizeMultiplier={1.5}
+          variant="subtitle"
+          maxFontSizeMultiplier={2}
           className="flex-1"
         >
           Settings
@@ -67,7 +67,7 @@ export function SettingsScreen() {
       </View>
       <ScrollView>
         <View
-          className="gap-6 px-5 pt-3"
+          className="gap-6 px-5 pt-4"
           style={{ paddingBottom: bottom + BOTTOM_GAP }}
         >
           <UnitsSection />
