@@ -44,3 +44,18 @@ test('the Search shortcut focuses the search field', async ({ page }) => {
 
   await expect(getSearchField(page)).toBeFocused();
 });
+
+test('a linked screen that crashes is not reopened by "Start again"', async ({
+  page,
+}) => {
+  await page.route('**/api/places/fsa-8100001', route =>
+    route.fulfill({
+      json: { id: 'fsa-8100001', verdict: 'clean', inspections: [] },
+    }),
+  );
+  await openApp(page, { incomingUrl: 'placard://p/fsa-8100001' });
+
+  await page.getByRole('button', { name: 'Start again' }).click();
+
+  await expect(getSearchField(page)).toBeVisible();
+});

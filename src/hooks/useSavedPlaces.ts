@@ -15,6 +15,8 @@ import {
 import type { SavedPlace } from '../services/storage/savedPlaceSchema';
 import { usePersistentStore } from './useStoredValue';
 
+const MAX_TOAST_NAME_LENGTH = 28;
+
 /** Each action is stable, and resolves to false, after showing a toast, if the write fails. */
 interface SavedPlacesActions {
   addSavedPlace(savedPlace: SavedPlace): Promise<boolean>;
@@ -28,6 +30,14 @@ interface SavedPlacesState extends SavedPlacesActions {
   savedPlaces: SavedPlaces;
   status: StoreSnapshot<SavedPlaces>['status'];
   reload(): Promise<void>;
+}
+
+/** At a large text size, a toast with a long name would cover the screen. */
+function shortenName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_TOAST_NAME_LENGTH
+    ? `${characters.slice(0, MAX_TOAST_NAME_LENGTH).join('').trimEnd()}…`
+    : name;
 }
 
 export function useSavedPlaces(): SavedPlacesState {
@@ -46,7 +56,7 @@ export function useSavedPlaces(): SavedPlacesState {
         );
         if (isRemoved) {
           showToast({
-            message: `Removed ${savedPlace.snapshot.name}`,
+            message: `Removed ${shortenName(savedPlace.snapshot.name)}`,
             action: { label: 'Undo', onPress: () => addSavedPlace(savedPlace) },
           });
         }

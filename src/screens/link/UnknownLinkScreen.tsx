@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { StateView } from '../../components/StateView';
+import { createSearchAction } from '../../navigation/searchAction';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function UnknownLinkScreen({
@@ -19,14 +20,7 @@ export function UnknownLinkScreen({
           icon={Unlink}
           title="That link doesn't work"
           message="Part of it may be missing, but you can look the place up by name."
-          action={{
-            label: 'Search for a place',
-            onPress: () =>
-              navigation.popTo('Tabs', {
-                screen: 'Search',
-                params: { shouldFocus: true },
-              }),
-          }}
+          action={createSearchAction(navigation)}
         />
       </ScrollView>
     </ScreenContainer>
