@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { RequestErrorView, StateView } from '../../components/StateView';
 import { useAreasQuery } from '../../hooks/useAreasQuery';
+import { createSearchAction } from '../../navigation/searchAction';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage, isApiError } from '../../services/api/errors';
 import { SavedPlaceNotices } from '../saved/SavedPlaceNotices';
@@ -93,14 +94,7 @@ function PlaceDetailContent({
         icon={MapPinX}
         title="Place not found"
         message="It may have closed or changed its name, or the link may be incomplete."
-        action={{
-          label: 'Search for a place',
-          onPress: () =>
-            navigation.popTo('Tabs', {
-              screen: 'Search',
-              params: { shouldFocus: true },
-            }),
-        }}
+        action={createSearchAction(navigation)}
       />
     ) : (
       <RequestErrorView
