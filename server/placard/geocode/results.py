@@ -1,5 +1,6 @@
 """The conversion of ranked index entries to distinct results."""
 
+import re
 from collections.abc import Iterable, Mapping
 
 from placard.areas.catalog import AREAS_BY_ID
@@ -14,6 +15,7 @@ from placard.geometry import BoundingBox
 MAX_RESULT_COUNT = 8
 # About one block, in house numbers.
 MAX_HOUSE_NUMBER_DIFFERENCE = {Country.US: 100, Country.GB: 30}
+POSTAL_DISTRICT = re.compile(r" [A-Z]*\d\w*$")
 
 
 def locate_point(
@@ -72,11 +74,17 @@ def _merge_locations(first: Candidate, second: Candidate) -> Candidate:
     return first._replace(bbox=merge_boxes(first.bbox, second.bbox))
 
 
+def _is_area_implied(locality: str, area_name: str) -> bool:
+    """Return whether `locality` already names the area, as "London W1D" does Greater London."""
+    town = POSTAL_DISTRICT.sub("", locality).rpartition(", ")[2]
+    return locality.startswith(area_name) or f" {town} " in f" {area_name} "
+
+
 def _create_result(candidate: Candidate) -> GeocodeResult:
     area_name, locality = AREAS_BY_ID[candidate.area_id].name, candidate.locality
     if not locality:
         description = area_name
-    elif locality.startswith(area_name):
+    elif _is_area_implied(locality, area_name):
         description = locality
     else:
         description = f"{locality}, {area_name}"

@@ -232,3 +232,10 @@ def test_invalid_parameter_is_named(client, params, parameter_name):
 
     assert response.status_code == 422
     assert response.json()["detail"].startswith(f"query.{parameter_name}:")
+
+
+def test_description_does_not_repeat_the_city(client, engine):
+    address = ("3 Mare Street", "Hackney, London", "E8 1AB", 51.546, -0.055)
+    load_addresses(engine, "gb-london", [address])
+
+    assert list_labels(geocode(client, "mare st")) == [("Mare Street", "Hackney, London E8")]
