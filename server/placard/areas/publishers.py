@@ -19,6 +19,8 @@ class Publisher:
     record_url_template: str
     """The official record; `{record_id}` is absent where the authority has only a search page."""
     source_note: str | None = None
+    are_violations_worded_as_rules: bool = False
+    """True where a description states the requirement, such as "Insects not present"."""
 
 
 NYC = Publisher(
@@ -41,6 +43,7 @@ CHICAGO = Publisher(
     "this site is subject to change at any time. It is understood that the data provided at this "
     "site is being used at one’s own risk.",
     "https://data.cityofchicago.org/d/4ijn-s7e5",
+    are_violations_worded_as_rules=True,
 )
 LOS_ANGELES = Publisher(
     "los-angeles",
@@ -48,6 +51,7 @@ LOS_ANGELES = Publisher(
     LOS_ANGELES_RULES,
     "Inspection results: County of Los Angeles Department of Public Health.",
     "https://ehservices.publichealth.lacounty.gov/",
+    are_violations_worded_as_rules=True,
 )
 LAS_VEGAS = Publisher(
     "las-vegas",
@@ -56,6 +60,7 @@ LAS_VEGAS = Publisher(
     "Inspection results: Southern Nevada Health District.",
     "https://www.southernnevadahealthdistrict.org/permits-and-regulations/restaurant-inspections/"
     "restaurant-inspection-search/",
+    are_violations_worded_as_rules=True,
 )
 KING_COUNTY = Publisher(
     "king-county",
@@ -63,6 +68,7 @@ KING_COUNTY = Publisher(
     KING_COUNTY_RULES,
     "Inspection results: Public Health – Seattle & King County.",
     "https://kingcounty.gov/en/dept/dph/health-safety/food-safety/search-restaurant-safety-ratings",
+    are_violations_worded_as_rules=True,
 )
 AUSTIN = Publisher(
     "austin",
@@ -78,6 +84,7 @@ BOSTON = Publisher(
     BOSTON_RULES,
     "Inspection results: City of Boston Inspectional Services Department.",
     "https://data.boston.gov/dataset/food-establishment-inspections",
+    are_violations_worded_as_rules=True,
 )
 FSA = Publisher(
     "fsa",

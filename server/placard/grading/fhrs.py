@@ -26,7 +26,7 @@ FSA_RULES = GradingRules(
             Verdict.UNRATED,
             "Awaiting Inspection",
             NO_GRADE_BADGE,
-            note="This place is registered but has not had its first inspection.",
+            note="This place is registered and is waiting for an inspection to rate it.",
         ),
         "Awaiting Publication": Assessment(
             Verdict.UNRATED,

@@ -34,7 +34,7 @@ NYC_RULES = GradingRules(
             "Grade pending",
             "Z",
             status=PlaceStatus.GRADE_PENDING,
-            note="This place did not earn an A, and its letter is not final until a hearing.",
+            note="This place missed an A at an inspection, and its letter is not final yet.",
         ),
         "P": Assessment(
             Verdict.UNRATED,

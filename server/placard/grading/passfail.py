@@ -80,5 +80,6 @@ BOSTON_RULES = GradingRules(
         "Boston publishes a result code for each visit, but not the letter that you may see in "
         "the window. The city does not define its codes, so the plain wording is Placard’s.",
         "There is no mid verdict here. A failed place is usually inspected again within weeks.",
+        "Each violation is listed by the rule that was broken.",
     ),
 )

@@ -5,7 +5,14 @@ import datetime
 from placard.areas.catalog import AREAS_BY_ID
 from placard.enums import Country, GradingScheme, PlaceStatus, Verdict
 from placard.grading.rules import GradingRules
-from placard.places.schemas import PlaceDetail
+from placard.places.schemas import Inspection, PlaceDetail
+
+CLOSURE_RESULTS = ("Closed", "Closed again")
+REOPENING_RESULT = "Reopened"
+RULE_WORDING_NOTE = (
+    "Each violation names the rule that was broken, so it can read like praise. "
+    "If it is listed, the place did not meet it."
+)
 
 
 def format_date(date: datetime.date, country: Country) -> str:
@@ -20,6 +27,23 @@ def _describe_status(place: PlaceDetail, grading: GradingRules) -> str | None:
     if place.verdict is Verdict.UNRATED:
         return "A rating for this place is due, and is not published yet."
     return "This place has been inspected again, and its new rating is not published yet."
+
+
+def _describe_closure(place: PlaceDetail) -> str | None:
+    """Describe a closure at or after the graded inspection, which the grade does not show."""
+    if place.status is PlaceStatus.CLOSED_BY_AUTHORITY or place.inspection_date is None:
+        return None
+    inspections = [each for each in place.inspections if each.date >= place.inspection_date]
+    closure = next((each for each in inspections if each.result in CLOSURE_RESULTS), None)
+    if closure:
+        date = format_date(closure.date, place.country)
+        return f"An inspection on {date} closed this place at the time."
+    if place.source_score is not None and any(
+        each.result == REOPENING_RESULT and each.date == place.inspection_date
+        for each in inspections
+    ):
+        return "The score is from the visit that let this place reopen after a closure."
+    return None
 
 
 def _describe_newer_inspection(place: PlaceDetail) -> str | None:
@@ -54,7 +78,7 @@ def _describe_score_mismatch(place: PlaceDetail, grading: GradingRules) -> str |
 
 def create_notes(place: PlaceDetail) -> list[str]:
     grading = AREAS_BY_ID[place.area_id].publisher.grading
-    notes = [_describe_status(place, grading)]
+    notes = [_describe_status(place, grading), _describe_closure(place)]
     has_letter = (
         grading.scheme is GradingScheme.LETTER
         and place.verdict is not Verdict.UNRATED
@@ -65,15 +89,21 @@ def create_notes(place: PlaceDetail) -> list[str]:
     return [note for note in notes if note]
 
 
+def _is_assessed(inspection: Inspection) -> bool:
+    """Return False for a visit such as "No Entry", which has no findings to publish."""
+    return inspection.grade is not None or inspection.score is not None
+
+
 def create_source_note(place: PlaceDetail) -> str | None:
-    """Return why history or violations are absent, or None when the place has both."""
-    source_note = AREAS_BY_ID[place.area_id].publisher.source_note
-    if source_note:
-        return source_note
+    """Return why history or violations are absent, or how to read the violations."""
+    publisher = AREAS_BY_ID[place.area_id].publisher
+    if publisher.source_note:
+        return publisher.source_note
     if not place.has_history:
         return "This source has not published an inspection history for this place."
     if place.has_violations:
-        return None
-    if all(inspection.violations == [] for inspection in place.inspections):
+        return RULE_WORDING_NOTE if publisher.are_violations_worded_as_rules else None
+    inspections = list(filter(_is_assessed, place.inspections)) or place.inspections
+    if all(inspection.violations == [] for inspection in inspections):
         return "This source lists no violations for these inspections."
     return "This source has not published any violation details for this place."

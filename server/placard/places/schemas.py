@@ -100,7 +100,7 @@ class PlaceDetail(PlaceSummary):
     inspections: list[Inspection]
     """Newest first."""
     source_note: str | None
-    """What the source does not publish."""
+    """What the source does not publish, or how to read its violations."""
     official_url: str
     is_official_url_place_specific: bool
     """False where the authority has only a search page or data set to link to."""

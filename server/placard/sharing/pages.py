@@ -1,5 +1,6 @@
 """The web page that a shared link opens where the app is not installed."""
 
+import datetime
 from urllib.parse import quote
 
 from fastapi.responses import HTMLResponse
@@ -24,6 +25,14 @@ SECURITY_HEADERS = {
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
 }
+OLD_INSPECTION_YEARS = 3
+
+
+def _is_old_inspection(date: datetime.date) -> bool:
+    today = datetime.datetime.now(datetime.UTC).date()
+    # Tuples, because February 29 has no anniversary to construct.
+    anniversary = (date.year + OLD_INSPECTION_YEARS, date.month, date.day)
+    return anniversary < (today.year, today.month, today.day)
 
 
 def render_place_page(place: PlaceDetail, origin: str) -> HTMLResponse:
@@ -31,6 +40,7 @@ def render_place_page(place: PlaceDetail, origin: str) -> HTMLResponse:
         place=place,
         publisher=AREAS_BY_ID[place.area_id].publisher,
         date=place.inspection_date and format_date(place.inspection_date, place.country),
+        is_old=place.inspection_date and _is_old_inspection(place.inspection_date),
         origin=origin,
         link_path=f"p/{quote(place.id, safe='')}",
     )

@@ -1,4 +1,5 @@
 import re
+from datetime import UTC, datetime, timedelta
 from html.parser import HTMLParser
 
 import pytest
@@ -47,6 +48,14 @@ def test_page_shows_a_shortened_grade_as_published(client, engine):
     load_places(engine, "us-chicago", [create_place_record(source_grade="Pass w/ Conditions")])
 
     assert "Pass w/ Conditions" in Page(client.get("/p/chicago-1")).text
+
+
+@pytest.mark.parametrize(("age_days", "is_tagged"), [(1090, False), (1100, True)])
+def test_page_tags_an_inspection_older_than_three_years(client, engine, age_days, is_tagged):
+    inspection_date = datetime.now(UTC).date() - timedelta(days=age_days)
+    load_places(engine, "us-nyc", [create_place_record(inspection_date=inspection_date)])
+
+    assert ("Old inspection" in Page(client.get("/p/nyc-1")).text) is is_tagged
 
 
 def test_page_has_a_link_preview(settings, engine, monkeypatch):

@@ -9,19 +9,6 @@ from tests.support.places import create_inspection_record, create_place_record, 
 VIOLATION = ViolationRecord("10F", "A work surface was not kept clean.", False)
 
 
-@pytest.fixture
-def fetch_detail(client, engine):
-    """Return a function that loads one place into an area and returns its detail."""
-
-    def load_and_fetch(area_id, **overrides):
-        changes = load_places(engine, area_id, [create_place_record(**overrides)])
-        response = client.get(f"/places/{changes.added_ids[0]}")
-        assert response.status_code == 200
-        return response.json()
-
-    return load_and_fetch
-
-
 def test_returns_the_published_grade_with_its_meaning(fetch_detail):
     place = fetch_detail(
         "us-nyc", source_grade="B", source_score=21, locality="Queens", postcode="11101"

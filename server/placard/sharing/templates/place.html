@@ -38,6 +38,7 @@
           {% if is_grade_spelled_out %}<p class="muted">Published as “{{ place.source_grade }}”</p>{% endif %}
           {% if place.score_label and place.source_grade %}<p class="muted">{{ place.score_label }}</p>{% endif %}
           {% if date %}<p class="muted">Inspected <time datetime="{{ place.inspection_date }}">{{ date }}</time></p>{% endif %}
+          {% if is_old %}<p><strong>Old inspection</strong></p>{% endif %}
         </div>
       </section>
 
