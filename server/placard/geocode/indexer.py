@@ -63,7 +63,7 @@ def refresh_geocode_entries(connection: Connection, changes: PlaceChanges) -> No
 
 
 def replace_neighborhood_entries(
-    connection: Connection, area_id: str, entries: Iterable[tuple[str, Entry]]
+    connection: Connection, area_id: str, entries: Iterable[tuple[str | None, Entry]]
 ) -> None:
     """Replace the names of the area and of its neighborhoods, each paired with its ID."""
     connection.execute(

@@ -6,6 +6,7 @@ from functools import lru_cache
 from typing import Any, NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
+from placard.areas.informal_names import get_informal_names
 from placard.search.words import (
     MAX_NAMES_PER_PLACE,
     UNINDEXED_ADDRESS_WORDS,
@@ -81,6 +82,7 @@ def _parse_region(
     area_id: str, locality: str | None, neighborhood_name: str | None
 ) -> tuple[str, str]:
     names = {AREAS_BY_ID[area_id].name, AREA_ALIASES.get(area_id), locality, neighborhood_name}
+    names.update(get_informal_names(area_id, neighborhood_name))
     parts, terms = zip(*map(_parse_address_part, sorted(filter(None, names))), strict=True)
     return ",".join(parts), " ".join(terms)
 

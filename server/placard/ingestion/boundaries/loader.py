@@ -1,13 +1,16 @@
 """The atomic replacement of one area's neighborhoods."""
 
 import json
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
 from sqlalchemy import Connection, delete, func, select, text
 from sqlalchemy.dialects.postgresql import insert
 
-from placard.geocode.entries import create_neighborhood_entries
+from placard.areas.informal_names import get_informal_names
+from placard.geocode.entries import Entry, create_neighborhood_entries
+from placard.geocode.extents import merge_boxes
 from placard.geocode.indexer import replace_neighborhood_entries
 from placard.geometry import BoundingBox
 from placard.ingestion.boundaries.records import NeighborhoodRecord
@@ -125,12 +128,22 @@ def _replace_geocode_entries(
     records: Sequence[NeighborhoodRecord],
     boxes: dict[str, BoundingBox],
 ) -> None:
-    entries = []
+    entries: list[tuple[str | None, Entry]] = []
+    boxes_by_borough: dict[str, list[BoundingBox]] = defaultdict(list)
     for record in records:
         if bbox := boxes.get(record.id):
-            name, parent, aliases, _ = record.published_name
+            name, parent, aliases, is_parent_shown = record.published_name
+            aliases = tuple(sorted({*aliases, *get_informal_names(area_id, record.display_name)}))
             entries += [
                 (record.id, entry)
                 for entry in create_neighborhood_entries(name, aliases, parent, bbox)
             ]
+            if parent and is_parent_shown:
+                boxes_by_borough[parent].append(bbox)
+    # Addresses in many boroughs name only "London", so they yield no town entry.
+    for borough, ward_boxes in boxes_by_borough.items():
+        entries += [
+            (None, entry)
+            for entry in create_neighborhood_entries(borough, (), None, merge_boxes(*ward_boxes))
+        ]
     replace_neighborhood_entries(connection, area_id, entries)
