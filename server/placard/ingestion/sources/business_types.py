@@ -61,7 +61,9 @@ UNTYPED_KEYWORDS = (
             "(?:elementary|middle|high|primary|charter|catholic|episcopal|christian) school"
             "|elementary|elem|pre ?school|montessori|child ?care|day ?care|child development"
             "|learning (?:center|academy)|head start|assisted living|senior living|memory care"
-            "|nursing|rehabilitation",
+            "|nursing|rehabilitation|public schools|(?:primrose|goddard|stepping stone) school"
+            "|early childhood|childrens (?:courtyard|center)|(?:kiddie|la petite) academy"
+            "|child inc|county jail|independent living|health ?care center|hospital$",
         ),
     ),
     *EATERY_KEYWORDS,
@@ -72,9 +74,11 @@ UNTYPED_KEYWORDS = (
             "mart|minimart|foodmart|grocery|supermarket|(?:food|meat|mini|whole foods) market"
             "|food store|corner store|convenience|liquors?|pharmacy|7 eleven|circle k|h e b|heb"
             "|walgreens|cvs|walmart|randalls|dollar (?:general|tree)|family dollar|chevron"
-            "|exxon|texaco|valero",
+            "|exxon|texaco|valero|sprouts farmers|trader joes",
         ),
         (BusinessType.OTHER, "bar|pub|tavern|saloon|lounge|brewery|brewing|hotel|suites|catering"),
+        # Probably institutions, but "Old School Burgers" must not be omitted.
+        (BusinessType.OTHER, "schools?|academy|isd|hospital|medical|church"),
     ),
 )
 

@@ -56,7 +56,15 @@ def test_drops_duplicate_row(parse_place):
 
 
 @pytest.mark.parametrize(
-    "name", ["OOB - Tamarisk", "oob-Tamarisk", "Tamarisk - OOB", "Tamarisk Elementary School"]
+    "name",
+    [
+        "OOB - Tamarisk",
+        "oob-Tamarisk",
+        "Tamarisk - OOB",
+        "Tamarisk Elementary School",
+        "Tamarisk Public Schools",
+        "Tamarisk Hospital",
+    ],
 )
 def test_omits_closed_or_non_public_business(parse_place, name):
     assert parse_place({"restaurant_name": name}) is None
@@ -103,3 +111,11 @@ def test_splits_town_from_street(parse_place, address, expected):
 def test_name_sets_category(parse_place, name, expected):
     place = parse_place({"restaurant_name": name})
     assert (place.category, place.is_food_shop) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_category"),
+    [("Tamarisk Academy", "other"), ("Old School Pizza", "restaurant"), ("Hospital Cafe", "cafe")],
+)
+def test_ambiguous_institution_name_is_kept(parse_place, name, expected_category):
+    assert parse_place({"restaurant_name": name}).category == expected_category

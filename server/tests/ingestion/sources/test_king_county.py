@@ -94,6 +94,12 @@ def test_identifier_names_one_of_several_permits(parse_place, identifier, expect
     assert place.name == expected_name
 
 
+def test_classification_names_a_permit_without_an_identifier(parse_place):
+    bakery = {"program_identifier": "", "classification": "Bakery"}
+    place = parse_place(bakery, {"business_id": "PFE-PR-9000002"})
+    assert place.name == "FERNHOLLOW DUMPLINGS - BAKERY"
+
+
 def test_identifier_of_a_single_permit_is_an_alternative_name(parse_place):
     place = parse_place({"program_identifier": "NOODLE BAR"})
     assert (place.name, place.alternative_names) == ("FERNHOLLOW DUMPLINGS", ("NOODLE BAR",))

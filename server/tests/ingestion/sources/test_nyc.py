@@ -56,6 +56,10 @@ def test_placeholders_become_none(parse_place):
     )
 
 
+def test_out_of_state_zip_code_becomes_none(parse_place):
+    assert parse_place({"zipcode": "07302"}).postcode is None
+
+
 def test_year_1900_means_never_inspected(parse_place):
     blanks = dict.fromkeys(["action", "score", "grade", "inspection_type"], "")
     place = parse_place({"inspection_date": "1900-01-01T00:00:00.000"} | blanks | NO_VIOLATION)

@@ -127,7 +127,9 @@ def _create_place(
     if business_type is BusinessType.NON_PUBLIC:
         return None
     identifier = clean_program_identifier(identifier)
-    name = create_permit_name(business_name, identifier) if has_sibling_permits else business_name
+    name = business_name
+    if has_sibling_permits:
+        name = create_permit_name(business_name, identifier, classification)
     inspections = tuple([create_inspection(group, report) for group in groups])
     dates = (inspection.date for inspection in inspections if inspection.type != EDUCATIONAL_VISIT)
     locality = format_locality(city)

@@ -48,6 +48,8 @@ LAYOUT = ViolationRowLayout(
 )
 NEVER_INSPECTED_DATE = date(1900, 1, 1)
 PLACEHOLDERS = frozenset({"0", "N/A", "NKA"})
+# A few addresses carry the ZIP code of a same-named street in another state.
+ZIP_PREFIXES = ("10", "11")
 CRITICAL_FLAGS = {"Critical": True, "Not Critical": False}
 
 
@@ -89,7 +91,7 @@ def _create_place(camis: str, groups: list[VisitGroup[Visit]], report: ParseRepo
         category=get_business_type(cuisine.strip(), name).get_category(),
         street_address=clean_text(street if building in PLACEHOLDERS else f"{building} {street}"),
         locality=None if borough in PLACEHOLDERS else format_locality(borough),
-        postcode=parse_zip_code(zip_code),
+        postcode=parse_zip_code(zip_code) if zip_code.strip().startswith(ZIP_PREFIXES) else None,
         coordinates=parse_coordinates(lat, lng),
         source_grade=current.grade,
         source_score=current.score,
