@@ -8,6 +8,12 @@ from sqlalchemy.dialects import postgresql
 revision = "0005"
 down_revision = "0004"
 
+# No index lookup uses these columns, and their statistics would be most of the time of ANALYZE.
+COLUMNS_WITHOUT_STATISTICS = {
+    "geocode_entries": "name locality west south east north points",
+    "neighborhood_parts": "polygon",
+}
+
 
 def upgrade() -> None:
     op.create_table(
@@ -61,25 +67,23 @@ def upgrade() -> None:
     )
     op.create_table(
         "neighborhood_parts",
+        sa.Column("cell_x", sa.Integer(), nullable=False),
+        sa.Column("cell_y", sa.Integer(), nullable=False),
         sa.Column("neighborhood_id", sa.Text(collation="C"), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("area_id", sa.Text(collation="C"), nullable=False),
         sa.Column("polygon", Geometry(srid=4326, spatial_index=False), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["neighborhood_id"],
-            ["neighborhoods.id"],
-            name=op.f("fk_neighborhood_parts_neighborhood_id"),
-            ondelete="CASCADE",
+        sa.PrimaryKeyConstraint(
+            "cell_x", "cell_y", "neighborhood_id", "position", name=op.f("pk_neighborhood_parts")
         ),
-        sa.PrimaryKeyConstraint("neighborhood_id", "position", name=op.f("pk_neighborhood_parts")),
-    )
-    op.create_index(
-        "idx_neighborhood_parts_polygon", "neighborhood_parts", ["polygon"], postgresql_using="gist"
     )
     op.add_column(
         "neighborhoods",
         sa.Column("min_place_count", sa.SmallInteger(), nullable=False, server_default="0"),
     )
+    for table_name, column_names in COLUMNS_WITHOUT_STATISTICS.items():
+        for column_name in column_names.split():
+            op.execute(f"ALTER TABLE {table_name} ALTER {column_name} SET STATISTICS 0")
 
 
 def downgrade() -> None:

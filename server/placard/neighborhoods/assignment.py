@@ -4,17 +4,43 @@ from collections.abc import Sequence
 
 from sqlalchemy import Connection, delete, func, insert, select, text
 
+from placard.areas.catalog import AREAS_BY_ID
 from placard.enums import Verdict
 from placard.ingestion.changes import PlaceChanges
 from placard.models import Neighborhood, Place
-from placard.neighborhoods.models import NeighborhoodCount
+from placard.neighborhoods.models import NeighborhoodCount, NeighborhoodPart
 
+CELLS_PER_DEGREE = 100
+
+
+def _format_cell_index(degrees: str) -> str:
+    return f"floor({degrees} * {CELLS_PER_DEGREE})::integer"
+
+
+# No place lies outside its area's bounding box, which therefore limits the number of cells.
+INSERT_PARTS = text(f"""
+    INSERT INTO neighborhood_parts (cell_x, cell_y, neighborhood_id, position, area_id, polygon)
+    SELECT cell_x, cell_y, id, position, area_id, polygon
+    FROM neighborhoods,
+        ST_Subdivide(boundary, 64) WITH ORDINALITY AS part (polygon, position),
+        generate_series(
+            {_format_cell_index("greatest(ST_XMin(polygon), :west)")},
+            {_format_cell_index("least(ST_XMax(polygon), :east)")}
+        ) AS cell_x,
+        generate_series(
+            {_format_cell_index("greatest(ST_YMin(polygon), :south)")},
+            {_format_cell_index("least(ST_YMax(polygon), :north)")}
+        ) AS cell_y
+    WHERE id = ANY(:neighborhood_ids)
+""")
 # An expression on a row named `place`; the loader stores its value with each place that it writes.
 # min() makes the choice repeatable for a point on a shared edge or in an overlap.
-FIND_NEIGHBORHOOD = """(
+FIND_NEIGHBORHOOD = f"""(
     SELECT min(part.neighborhood_id)
     FROM neighborhood_parts part
-    WHERE part.area_id = place.area_id
+    WHERE part.cell_x = {_format_cell_index("place.lng")}
+        AND part.cell_y = {_format_cell_index("place.lat")}
+        AND part.area_id = place.area_id
         AND ST_Intersects(part.polygon, ST_Point(place.lng, place.lat, 4326))
 )"""
 ASSIGN_PLACES = text(f"""
@@ -35,6 +61,13 @@ def refresh_neighborhoods(connection: Connection, changes: PlaceChanges) -> None
     boundaries = select(Neighborhood.id).where(Neighborhood.area_id == changes.area_id)
     if connection.scalar(select(boundaries.exists())):
         count_verdicts(connection, [changes.partition_id])
+
+
+def replace_parts(connection: Connection, area_id: str, neighborhood_ids: list[str]) -> None:
+    """Make `neighborhood_ids` the neighborhoods to which the area's places can be assigned."""
+    connection.execute(delete(NeighborhoodPart).where(NeighborhoodPart.area_id == area_id))
+    bbox = AREAS_BY_ID[area_id].bbox
+    connection.execute(INSERT_PARTS, {"neighborhood_ids": neighborhood_ids, **bbox._asdict()})
 
 
 def assign_places(connection: Connection, place_ids: Sequence[str]) -> Sequence[str]:

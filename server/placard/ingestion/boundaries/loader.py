@@ -17,8 +17,7 @@ from placard.ingestion.boundaries.records import NeighborhoodRecord
 from placard.ingestion.guards import MIN_RETAINED_SHARE
 from placard.ingestion.source import FeedError
 from placard.models import Area, Neighborhood, Place
-from placard.neighborhoods.assignment import assign_places, count_verdicts
-from placard.neighborhoods.models import NeighborhoodPart
+from placard.neighborhoods.assignment import assign_places, count_verdicts, replace_parts
 from placard.search.indexer import reindex_places
 
 # The "structure" method unions overlapping polygons, where the default would cancel the overlap.
@@ -38,12 +37,6 @@ UPSERT_NEIGHBORHOOD = text("""
         boundary = excluded.boundary,
         west = excluded.west, south = excluded.south, east = excluded.east, north = excluded.north
     RETURNING west, south, east, north
-""")
-INSERT_PARTS = text("""
-    INSERT INTO neighborhood_parts (neighborhood_id, position, area_id, polygon)
-    SELECT id, position, area_id, polygon
-    FROM neighborhoods, ST_Subdivide(boundary, 64) WITH ORDINALITY AS part (polygon, position)
-    WHERE id = ANY(:neighborhood_ids)
 """)
 
 
@@ -67,7 +60,9 @@ def load_neighborhoods(
         boxes = _upsert_neighborhoods(connection, area_id, records)
         _check_count(len(boxes), 0 if allow_shrink else stored_count)
 
-        _replace_parts(connection, area_id, list(boxes))
+        replace_parts(connection, area_id, list(boxes))
+        # Without statistics, the assignment's plan may not use the index.
+        connection.execute(text("ANALYZE (SKIP_LOCKED) neighborhoods, neighborhood_parts"))
         reassigned_ids = _reassign_places(connection, area_id)
         connection.execute(delete(Neighborhood).where(is_in_area, Neighborhood.id.not_in(boxes)))
         _replace_geocode_entries(connection, area_id, records, boxes)
@@ -102,13 +97,6 @@ def _check_count(neighborhood_count: int, stored_count: int) -> None:
             f"{MIN_RETAINED_SHARE:.0%} of the {stored_count} stored; if they are correct, "
             "run `placard ingest-boundaries` with --allow-shrink"
         )
-
-
-def _replace_parts(connection: Connection, area_id: str, neighborhood_ids: list[str]) -> None:
-    connection.execute(delete(NeighborhoodPart).where(NeighborhoodPart.area_id == area_id))
-    connection.execute(INSERT_PARTS, {"neighborhood_ids": neighborhood_ids})
-    # Without statistics, the assignment's plan may not use the spatial index.
-    connection.execute(text("ANALYZE (SKIP_LOCKED) neighborhood_parts"))
 
 
 def _reassign_places(connection: Connection, area_id: str) -> Sequence[str]:
