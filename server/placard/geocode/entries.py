@@ -56,6 +56,14 @@ class Entry(NamedTuple):
     points: dict[str, Point] | None = None
 
 
+def create_address_entries(addresses: Sequence[LocatedAddress], country: Country) -> list[Entry]:
+    return [
+        *create_street_entries(addresses, country),
+        *create_postcode_entries(addresses),
+        *create_town_entries(addresses),
+    ]
+
+
 def create_street_entries(addresses: Sequence[LocatedAddress], country: Country) -> Iterator[Entry]:
     # A British partition is one borough, within which the town on an address is arbitrary.
     is_british = country is Country.GB

@@ -1,19 +1,12 @@
 """The writes to `geocode_entries`."""
 
-import json
 from collections.abc import Iterable
-from itertools import chain
 
+import msgspec
 from sqlalchemy import Connection, delete, select, text
 
 from placard.areas.catalog import AREAS_BY_ID
-from placard.geocode.entries import (
-    Entry,
-    create_area_entry,
-    create_postcode_entries,
-    create_street_entries,
-    create_town_entries,
-)
+from placard.geocode.entries import Entry, LocatedAddress, create_area_entry
 from placard.geocode.models import GeocodeEntry
 from placard.ingestion.changes import PlaceChanges
 from placard.models import Place
@@ -37,23 +30,23 @@ INSERT_ENTRIES = text("""
 """)
 
 
-def refresh_geocode_entries(connection: Connection, changes: PlaceChanges) -> None:
-    """Rebuild the streets, postcodes and towns of the partition in `changes`."""
+def fetch_addresses(connection: Connection, partition_id: str) -> list[LocatedAddress]:
     rows = connection.execute(
         select(Place.street_address, Place.locality, Place.postcode, Place.lat, Place.lng).where(
-            Place.partition_id == changes.partition_id
+            Place.partition_id == partition_id
         )
     )
-    addresses = [
+    return [
         (street_address, locality, postcode, (lat, lng))
         for street_address, locality, postcode, lat, lng in rows.all()
         if lat is not None and lng is not None
     ]
-    entries = chain(
-        create_street_entries(addresses, AREAS_BY_ID[changes.area_id].country),
-        create_postcode_entries(addresses),
-        create_town_entries(addresses),
-    )
+
+
+def replace_address_entries(
+    connection: Connection, changes: PlaceChanges, entries: Iterable[Entry]
+) -> None:
+    """Replace the streets, postcodes and towns of the partition in `changes`."""
     connection.execute(
         delete(GeocodeEntry).where(GeocodeEntry.partition_id == changes.partition_id)
     )
@@ -81,13 +74,13 @@ def _insert_entries(
     partition_id: str | None,
     entries: Iterable[tuple[str | None, Entry]],
 ) -> None:
-    document = json.dumps(
+    document = msgspec.json.encode(
         [
             (*entry, neighborhood_id)
             for neighborhood_id, entry in entries
             if len(entry.key) <= MAX_KEY_LENGTH
         ]
-    )
+    ).decode()
     connection.execute(
         INSERT_ENTRIES, {"area_id": area_id, "partition_id": partition_id, "entries": document}
     )

@@ -1,9 +1,9 @@
 """Validation, assessment and hashing of one record before it is stored."""
 
-import datetime
 import hashlib
-import json
 from typing import NamedTuple
+
+import msgspec
 
 from placard.enums import PlaceStatus, Verdict
 from placard.grading.rules import Assessment
@@ -13,10 +13,6 @@ MAX_KEY_LENGTH = 100
 MAX_NAME_LENGTH = 500
 MAX_SCORE = 10_000
 MAX_LIST_LENGTH = 32_767  # Positions are stored as smallint.
-
-_encode_json = json.JSONEncoder(
-    ensure_ascii=False, check_circular=False, default=datetime.date.isoformat
-).encode
 
 
 class InvalidRecordError(Exception):
@@ -58,7 +54,7 @@ def build_content(record: PlaceRecord, assessment: Assessment) -> PlaceContent:
     if record.is_new_rating_pending and status is PlaceStatus.OPEN:
         status = PlaceStatus.NEW_RATING_PENDING
     try:
-        serialized = _encode_json((record, assessment.verdict, status)).encode()
+        serialized = msgspec.json.encode((record, assessment.verdict, status))
     except UnicodeEncodeError as error:
         raise InvalidRecordError("text is not valid Unicode") from error
     if _has_nul_character(serialized):

@@ -1,8 +1,12 @@
 """The refresh of data that is computed from places."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 from sqlalchemy import Connection
 
-from placard.geocode.indexer import refresh_geocode_entries
+from placard.areas.catalog import AREAS_BY_ID
+from placard.geocode.entries import create_address_entries
+from placard.geocode.indexer import fetch_addresses, replace_address_entries
 from placard.ingestion.changes import PlaceChanges
 from placard.neighborhoods.assignment import refresh_neighborhoods
 from placard.places.map_points import refresh_map_points
@@ -11,7 +15,12 @@ from placard.search.indexer import refresh_search_index
 
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
-    refresh_neighborhoods(connection, changes)
-    refresh_geocode_entries(connection, changes)
-    refresh_map_points(connection, changes)
-    refresh_search_index(connection, changes)
+    addresses = fetch_addresses(connection, changes.partition_id)
+    country = AREAS_BY_ID[changes.area_id].country
+    # A second thread computes the geocode entries while this one waits for the database.
+    with ThreadPoolExecutor(1) as executor:
+        geocode_entries = executor.submit(create_address_entries, addresses, country)
+        refresh_neighborhoods(connection, changes)
+        refresh_map_points(connection, changes)
+        refresh_search_index(connection, changes)
+    replace_address_entries(connection, changes, geocode_entries.result())

@@ -4,14 +4,16 @@ from collections import defaultdict
 from collections.abc import Iterable
 from typing import Protocol, TypeVar
 
-from sqlalchemy import Connection, Text, any_, cast, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Connection, select, text
 
 from placard.enums import Country
+from placard.ingestion.bulk import VALUES, bind_values
 from placard.models import Place
 from placard.text import normalize_text
 
 Identity = tuple[str, ...]
+
+SELECT_TAKEN_IDS = text(f"SELECT id FROM places WHERE id = ANY({VALUES})")
 
 
 class Business(Protocol):
@@ -83,8 +85,7 @@ def allocate_place_ids(connection: Connection, source_id: str, keys: list[str]) 
     An ID is taken when its place kept it through a reissue and the old key is in use again.
     """
     place_ids = [f"{source_id}-{key}" for key in keys]
-    query = select(Place.id).where(Place.id == any_(cast(place_ids, ARRAY(Text))))
-    taken_ids = set(connection.scalars(query))
+    taken_ids = set(connection.scalars(SELECT_TAKEN_IDS, bind_values(place_ids)))
     return [
         _find_free_id(connection, place_id) if place_id in taken_ids else place_id
         for place_id in place_ids

@@ -55,8 +55,9 @@ def ingest_source(engine: Engine, source: Source, options: IngestOptions) -> Sou
             connection,
             *(stack.enter_context(engine.connect()) for _ in range(extra_count)),
         ]
-        client = stack.enter_context(create_http_client())
-        _SourceJob(client, partitions, options, result).run(connections)
+        # Creating a client takes 0.1 s, in which it loads the certificate authorities.
+        origin = options.input_directory or stack.enter_context(create_http_client())
+        _SourceJob(origin, partitions, options, result).run(connections)
         result.duration_seconds = time.monotonic() - start_time
         _finish_run(connection, partitions, result)
     return result
@@ -92,12 +93,12 @@ class _SourceJob:
 
     def __init__(
         self,
-        client: httpx.Client,
+        origin: Path | httpx.Client,
         partitions: list[Partition],
         options: IngestOptions,
         result: SourceResult,
     ) -> None:
-        self._client = client
+        self._origin = origin
         self._options = options
         self._pending_partitions = deque(partitions)
         self._fractions = dict.fromkeys((partition.id for partition in partitions), 0.0)
@@ -126,26 +127,28 @@ class _SourceJob:
 
     def _attempt_partition(self, connection: Connection, partition: Partition) -> None:
         try:
-            if self._options.input_directory:
-                self._load_directory(connection, partition, self._options.input_directory, None)
+            if isinstance(self._origin, Path):
+                self._load_directory(connection, partition, self._origin, None)
             else:
-                self._download_and_load(connection, partition)
+                self._download_and_load(connection, partition, self._origin)
         except Exception as error:
             if connection.invalidated:
                 raise  # The source's lock may have been lost with the connection.
             self._result.failures.append(PartitionFailure(partition.id, describe_failure(error)))
         self._report_progress(partition, 1, "finished")
 
-    def _download_and_load(self, connection: Connection, partition: Partition) -> None:
+    def _download_and_load(
+        self, connection: Connection, partition: Partition, client: httpx.Client
+    ) -> None:
         self._report_progress(partition, 0, "downloading")
         # Read before the download: a publication in between then causes a reload, never a skip.
-        feed_version = partition.fetch_version(self._client)
+        feed_version = partition.fetch_version(client)
         if feed_version and self._options.skip_unchanged:
             with connection.begin():
                 if runs.fetch_current_versions(connection).get(partition.id) == feed_version:
                     return
         with TemporaryDirectory(prefix="placard-") as download_directory:
-            partition.download(self._client, Path(download_directory))
+            partition.download(client, Path(download_directory))
             self._load_directory(connection, partition, Path(download_directory), feed_version)
 
     def _load_directory(

@@ -9,6 +9,8 @@ MIN_CHANGE_COUNT = 50
 MIN_CHANGED_SHARE = 0.1
 # A sample of 7,500 rows a table, a quarter of the default, is enough for the API's plans.
 STATISTICS_TARGET = 25
+# A load of places does not write these.
+UNCHANGED_TABLES = frozenset({"events", "neighborhoods", "neighborhood_parts"})
 
 
 def analyze_tables(connection: Connection, change_count: int) -> None:
@@ -18,4 +20,5 @@ def analyze_tables(connection: Connection, change_count: int) -> None:
     ).scalar_one()
     if change_count > MIN_CHANGE_COUNT + MIN_CHANGED_SHARE * analyzed_count:
         connection.execute(text(f"SET LOCAL default_statistics_target = {STATISTICS_TARGET}"))
-        connection.execute(text(f"ANALYZE (SKIP_LOCKED) {', '.join(Base.metadata.tables)}"))
+        table_names = [name for name in Base.metadata.tables if name not in UNCHANGED_TABLES]
+        connection.execute(text(f"ANALYZE (SKIP_LOCKED) {', '.join(table_names)}"))

@@ -3,13 +3,13 @@
 import json
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from functools import lru_cache
-from typing import Any, cast
+from typing import Any
 
-import psycopg
 from psycopg.types.json import Jsonb
 from sqlalchemy import Connection, TextClause, func, select, text
 
 from placard.grading.rules import VERDICT_VERSION
+from placard.ingestion.bulk import open_copy
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.content import PlaceContent
 from placard.ingestion.records import ComponentScoreRecord
@@ -178,9 +178,8 @@ class PlaceWriter:
     def _copy_rows(
         self, table_name: str, column_types: Mapping[str, str], rows: Iterable[Row]
     ) -> None:
-        driver = cast(psycopg.Connection[Row], self._connection.connection.driver_connection)
         statement = f"COPY {table_name} ({', '.join(column_types)}) FROM STDIN (FORMAT BINARY)"
-        with driver.cursor() as cursor, cursor.copy(statement) as copy:
+        with open_copy(self._connection, statement) as copy:
             copy.set_types(list(column_types.values()))
             for row in rows:
                 copy.write_row(row)

@@ -1,12 +1,10 @@
 """The incremental maintenance of the search index."""
 
 from collections.abc import Sequence
-from typing import Any, cast
 
-import psycopg
-from psycopg.types.json import Json
 from sqlalchemy import Connection, text
 
+from placard.ingestion.bulk import VALUES, bind_values, open_copy
 from placard.ingestion.changes import PlaceChanges
 from placard.search.entries import PLACE_COLUMNS, Entry, generate_entries
 from placard.search.models import SearchEntry
@@ -15,8 +13,6 @@ from placard.search.words import HEAD_LENGTH, MIN_VOCABULARY_WORD_LENGTH
 # Bounds the memory held for places, whatever their number.
 BATCH_PLACE_COUNT = 20_000
 
-# Each statement's one parameter is a list, which psycopg sends faster as JSON than as an array.
-VALUES = "ARRAY(SELECT json_array_elements_text(:values))"
 SELECT_PLACES = text(f"""
     SELECT {PLACE_COLUMNS}
     FROM places LEFT JOIN neighborhoods ON neighborhoods.id = places.neighborhood_id
@@ -69,7 +65,7 @@ def reindex_places(connection: Connection, place_ids: Sequence[str]) -> None:
 
 
 def _update_index(connection: Connection, obsolete_ids: list[str], current_ids: list[str]) -> None:
-    obsolete_names = list(set(connection.scalars(DELETE_ENTRIES, _bind_values(obsolete_ids))))
+    obsolete_names = list(set(connection.scalars(DELETE_ENTRIES, bind_values(obsolete_ids))))
     words: set[str] = set()
     for start in range(0, len(current_ids), BATCH_PLACE_COUNT):
         words |= _insert_entries(connection, current_ids[start : start + BATCH_PLACE_COUNT])
@@ -77,26 +73,21 @@ def _update_index(connection: Connection, obsolete_ids: list[str], current_ids: 
 
     # Names and words are shared by all partitions, whose loads may run concurrently.
     connection.execute(LOCK_SHARED_TABLES)
-    connection.execute(INSERT_WORDS, _bind_values(sorted(words)))
-    connection.execute(COUNT_ENTRIES_OF_PLACES, _bind_values(current_ids))
+    connection.execute(INSERT_WORDS, bind_values(sorted(words)))
+    connection.execute(COUNT_ENTRIES_OF_PLACES, bind_values(current_ids))
     if obsolete_names:
         # A minimum and a set of areas cannot be decremented, so these names are counted anew.
-        connection.execute(DELETE_NAMES, _bind_values(obsolete_names))
-        connection.execute(COUNT_ENTRIES_OF_NAMES, _bind_values(obsolete_names))
+        connection.execute(DELETE_NAMES, bind_values(obsolete_names))
+        connection.execute(COUNT_ENTRIES_OF_NAMES, bind_values(obsolete_names))
 
 
 def _insert_entries(connection: Connection, place_ids: list[str]) -> set[str]:
     """Write the entries of `place_ids`, and return their words that belong in the vocabulary."""
-    places = connection.execute(SELECT_PLACES, _bind_values(place_ids)).all()
+    places = connection.execute(SELECT_PLACES, bind_values(place_ids)).all()
     words: set[str] = set()
-    driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)
-    with driver.cursor() as cursor, cursor.copy(COPY_ENTRIES) as copy:
+    with open_copy(connection, COPY_ENTRIES) as copy:
         for place in places:
             for entry in generate_entries(place):
                 copy.write_row(entry)
                 words.update(entry.words.split())
     return {word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()}
-
-
-def _bind_values(values: list[str]) -> dict[str, Json]:
-    return {"values": Json(values)}
