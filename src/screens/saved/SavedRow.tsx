@@ -117,7 +117,6 @@ export const SavedRow = memo(function SwipeableSavedRow({
       >
         <View aria-hidden>
           <Pressable
-            role="none"
             accessible={false}
             onPress={openPlace}
             style={({ pressed }) => ({
