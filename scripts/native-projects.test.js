@@ -14,3 +14,12 @@ test('MARKETING_VERSION equals the package.json version in both Xcode configurat
     version,
   ]);
 });
+
+test('Android keeps a left-to-right layout in a right-to-left locale', () => {
+  const manifest = readFileSync(
+    require.resolve('../android/app/src/main/AndroidManifest.xml'),
+    'utf8',
+  );
+
+  expect(manifest).toContain('android:supportsRtl="false"');
+});

@@ -24,6 +24,7 @@
     <uses-feature android:name="android.hardware.sensor.compass" android:required="false" />
 
     <!-- The React Native Gradle Plugin sets usesCleartextTraffic: true in debug, false in release. -->
+    <!-- A right-to-left locale would mirror `left` but not `translateX`, which would misplace Scan's labels. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -32,9 +33,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:roundIcon="@mipmap/ic_launcher_round"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsApiKey}" />
 
