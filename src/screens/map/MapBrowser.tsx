@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AreaChoices } from '../../components/AreaChoices';
 import { BottomSheet } from '../../components/BottomSheet';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../../hooks/useTabBarInset';
 import type { BoundingBox } from '../../services/api/types';
 import { VERDICTS } from '../../utils/labels';
@@ -15,7 +15,6 @@ import { NeighborhoodsSheet } from './NeighborhoodsSheet';
 import { PinMap } from './PinMap';
 import { PlaceListSheet } from './PlaceListSheet';
 import { PlacePreviewCard } from './PlacePreviewCard';
-import { useAndroidBack } from './useAndroidBack';
 import type { LocateAction } from './useLocateAction';
 import { useMapPlaces } from './useMapPlaces';
 import { useSelectableStacks, type MapSelection } from './useSelectableStacks';
@@ -67,8 +66,6 @@ export function MapBrowser({
   useAndroidBack(selected !== null, clearSelection);
 
   const closeSheet = useCallback(() => setOpenSheet(null), []);
-  // A sheet is a modal, and would stay above whatever screen opens next.
-  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
 
   function changeFilter(nextFilter: VerdictFilter): void {
     clearSelection();

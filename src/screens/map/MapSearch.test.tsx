@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import {
   getPinLabels,
@@ -61,4 +62,16 @@ test('leaving the tab closes the search', async () => {
   expect(
     screen.getByRole('button', { name: 'Neighborhoods' }),
   ).toBeOnTheScreen();
+});
+
+test('the suggestions end above a keyboard that opened before they mounted', async () => {
+  await renderNewYorkMap();
+  const event = { endCoordinates: { height: 336, screenY: 508 } };
+  await act(() => DeviceEventEmitter.emit('keyboardWillShow', event));
+  await fireEvent(getField(), 'focus');
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', event));
+  expect(screen.getByTestId('map-suggestions')).toHaveStyle({
+    marginBottom: 344,
+  });
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', event));
 });

@@ -1,17 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchField } from '../../components/SearchField';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGeocodeQuery } from '../../hooks/useGeocodeQuery';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { useRetainedData } from '../../hooks/useRetainedData';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { GeocodeResult } from '../../services/api/types';
@@ -21,7 +17,6 @@ import {
   QUERY_DEBOUNCE_MS,
 } from '../../utils/queryText';
 import { GeocodeSuggestions } from './GeocodeSuggestions';
-import { useAndroidBack } from './useAndroidBack';
 
 const KEYBOARD_GAP = 8;
 const EMPTY_FIELD_HINT = 'Type a neighborhood, street, address or postcode.';
@@ -41,7 +36,11 @@ export function MapSearch({
   children,
 }: MapSearchProps) {
   const insets = useSafeAreaInsets();
-  const tabBarInset = useTabBarInset();
+  // A KeyboardAvoidingView would mount on focus, which on iOS is too late for `keyboardWillShow`.
+  const bottomInset = Math.max(
+    useTabBarInset(),
+    useKeyboardInset() + KEYBOARD_GAP,
+  );
   const [text, setText] = useState('');
   // `submitted` takes the first result as soon as it arrives.
   const [mode, setMode] = useState<'closed' | 'editing' | 'submitted'>(
@@ -108,10 +107,11 @@ export function MapSearch({
       {mode === 'closed' ? (
         children
       ) : (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={KEYBOARD_GAP}
-          style={[styles.suggestions, { marginBottom: tabBarInset }]}
+        <View
+          testID="map-suggestions"
+          pointerEvents="box-none"
+          className="flex-1"
+          style={{ marginBottom: bottomInset }}
         >
           <GeocodeSuggestions
             hint={typedQuery ? hint : EMPTY_FIELD_HINT}
@@ -120,12 +120,8 @@ export function MapSearch({
             onRetry={query.refetch}
             onSelectResult={selectResult}
           />
-        </KeyboardAvoidingView>
+        </View>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flex: 1, pointerEvents: 'box-none' },
-});
