@@ -188,3 +188,10 @@ describe('failures', () => {
     expect(await screen.findByText('Golden Heron Noodles')).toBeOnTheScreen();
   });
 });
+
+test('the Search shortcut mounts a field that takes focus once it is attached', async () => {
+  const { device } = await renderApp();
+  expect(await findSearchField()).toHaveProp('autoFocus', false);
+  await act(() => device.setState({ incomingUrl: 'placard://search' }));
+  expect(await findSearchField()).toHaveProp('autoFocus', true);
+});

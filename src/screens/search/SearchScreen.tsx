@@ -8,10 +8,8 @@ import {
   type ReactElement,
 } from 'react';
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   View,
   type TextInput,
 } from 'react-native';
@@ -20,6 +18,7 @@ import { Notice } from '../../components/Notice';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SearchField } from '../../components/SearchField';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
@@ -35,22 +34,6 @@ import { NearMeList } from './NearMeList';
 import { NearMePill } from './NearMePill';
 import { RecentSearchPills } from './RecentSearchPills';
 import { SearchResults } from './SearchResults';
-
-/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
-function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== 'android') {
-        return;
-      }
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => listener.remove();
-    }, [isEnabled, onBack]),
-  );
-}
 
 export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -69,12 +52,14 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
   const clearText = useCallback(() => setText(''), []);
   useAndroidBack(isSearching, clearText);
 
+  // The field remounts with `autoFocus`, which waits for the window. `focus()` fails while the screen is still detached.
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   const shouldFocus = route.params?.shouldFocus;
   useFocusEffect(
     useCallback(() => {
       if (shouldFocus) {
         clearText();
-        inputRef.current?.focus();
+        setFocusRequestCount(count => count + 1);
         navigation.setParams({ shouldFocus: undefined });
       }
     }, [shouldFocus, clearText, navigation]),
@@ -144,7 +129,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
           )}
           <View className={isSearching ? 'pt-1' : 'pb-2 pt-0.5'}>
             <SearchField
+              key={focusRequestCount}
               ref={inputRef}
+              autoFocus={focusRequestCount > 0}
               label="Restaurant, cafe or takeaway"
               value={text}
               onChangeText={setText}
