@@ -28,3 +28,11 @@ test('a tap on the backdrop closes the sheet', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await waitFor(() => expect(screen.queryByText('Area')).not.toBeOnTheScreen());
 });
+
+test('the VoiceOver escape handler is on a view that Fabric keeps', async () => {
+  await renderWithProviders(<AreaSheet />);
+  const [view] = screen.container.queryAll(
+    ({ props }) => props.onAccessibilityEscape,
+  );
+  expect(view).toHaveProp('collapsable', false);
+});

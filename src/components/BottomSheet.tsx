@@ -137,6 +137,8 @@ function SheetPanel({
     <View
       className="flex-1"
       style={{ paddingTop: insets.top + 12 }}
+      // Fabric removes a view that only has layout props, and its escape handler with it.
+      collapsable={false}
       onAccessibilityEscape={onClose}
     >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>

@@ -45,7 +45,8 @@ export function GradeBadge({ badge, verdict, size = 'row' }: GradeBadgeProps) {
   const fontSize = FONT_SIZES[size][Math.min(badge.text.length, 5) - 1] ?? 0;
   return (
     <View
-      accessible
+      // The other sizes are inside a labeled button, where TalkBack would focus the badge separately.
+      accessible={size === 'detail'}
       role="img"
       aria-label={joinParts(['Grade', badge.text, badge.caption], ' ')}
       className="items-center justify-center bg-surface"

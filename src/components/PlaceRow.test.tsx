@@ -39,3 +39,8 @@ test('a press reports the place ID', async () => {
   await fireEvent.press(screen.getByRole('button'));
   expect(onPress).toHaveBeenCalledWith('nyc-1');
 });
+
+test('the badge is not a separate screen reader element', async () => {
+  await renderRow(FIXTURE_PLACES.clean);
+  expect(screen.queryByRole('img')).not.toBeOnTheScreen();
+});

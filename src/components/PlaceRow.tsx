@@ -107,7 +107,8 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
           <Typography
             variant="name"
             numberOfLines={3}
-            className="shrink grow basis-[150px]"
+            // Without `shrink`: Yoga ignores the basis of a sole child that both grows and shrinks, so the row would never wrap.
+            className="max-w-full grow basis-[150px]"
           >
             {renderHighlights(place.name, highlightRanges, 'name')}
           </Typography>

@@ -42,7 +42,8 @@ export function SearchField({
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
-        className="min-h-12 min-w-0 flex-1 px-[9px] py-2 font-sans text-16 text-text"
+        // No line height: on iOS a single-line input does not center its text in one.
+        className="min-h-12 min-w-0 flex-1 px-[9px] py-2 font-sans text-[1rem] text-text"
         {...inputProps}
       />
       {value !== '' && (

@@ -38,11 +38,13 @@ export function MapActions({
         onPress={onOpenList}
       />
       {locateAction.isLocating ? (
-        <View className="h-11 w-11 justify-center rounded-full border border-border bg-surface">
-          <ActivityIndicator
-            aria-label="Finding your location"
-            color={colors.primary}
-          />
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Finding your location"
+          className="h-11 w-11 justify-center rounded-full border border-border bg-surface"
+        >
+          <ActivityIndicator aria-hidden color={colors.primary} />
         </View>
       ) : (
         <IconButton

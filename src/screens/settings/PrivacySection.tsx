@@ -51,6 +51,8 @@ function AnalyticsSwitch() {
           trackColor={{ false: colors.unratedFill, true: colors.primary }}
           ios_backgroundColor={colors.unratedFill}
           thumbColor={colors.onFill}
+          // On iOS the default is `flex-start`, which overrides the row's alignment.
+          className="self-center"
         />
       </View>
       <Typography variant="caption" color="textMuted">
