@@ -10,7 +10,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+// Registered before Testing Library's own hook, which runs the event loop once outside `act` and only then unmounts.
+// A pending response or timer would update the tree in between.
+afterEach(() => cleanup());
+
+const { cleanup, configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(() => {
   require('@react-native-async-storage/async-storage/jest').clearAllMockStorages();
