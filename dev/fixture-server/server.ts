@@ -64,6 +64,10 @@ export async function startFixtureServer(
     // Reading rejects when the client cancels the request.
     const body = await text(request).catch(() => '');
     requests.push({ method: request.method ?? 'GET', url, body });
+    // `close` has already fired, so nothing would clear the timer.
+    if (response.closed) {
+      return;
+    }
     const timer = setTimeout(
       () =>
         sendResponse(
