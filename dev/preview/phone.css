@@ -43,3 +43,7 @@ body,
 input:focus {
   outline: none;
 }
+/* iOS ends a placeholder that does not fit with an ellipsis. */
+input {
+  text-overflow: ellipsis;
+}
