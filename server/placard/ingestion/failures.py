@@ -1,6 +1,7 @@
 """One-line causes for the failures that a job can meet."""
 
 import logging
+from concurrent.futures import BrokenExecutor
 
 import httpx
 import psycopg
@@ -30,6 +31,8 @@ def describe_failure(error: BaseException) -> str:
             return f"{str(problem['loc'][0]).upper()} is invalid: {problem['msg']}"
         case FeedError() | SourceLockedError() | OSError():
             return str(error)
+        case BrokenExecutor():
+            return "a worker process was terminated during a load"
         case httpx.HTTPError():
             return f"{type(error).__name__}: {error}"
     logger.error("Unexpected error", exc_info=error)

@@ -2,10 +2,11 @@
 
 import time
 from collections import deque
-from collections.abc import Callable, Iterable, Iterator
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Callable, Iterator
+from concurrent.futures import BrokenExecutor, Executor, ThreadPoolExecutor
 from contextlib import ExitStack
 from dataclasses import dataclass
+from functools import partial
 from pathlib import Path
 from statistics import fmean
 from tempfile import TemporaryDirectory
@@ -17,17 +18,25 @@ from sqlalchemy import Connection, Engine
 from placard.ingestion import runs
 from placard.ingestion.clients.http import create_http_client
 from placard.ingestion.failures import describe_failure
-from placard.ingestion.loader import load_partition
 from placard.ingestion.locking import lock_source
 from placard.ingestion.planner_statistics import analyze_tables
 from placard.ingestion.records import ParseReport, PlaceRecord
 from placard.ingestion.results import PartitionFailure, SourceResult
 from placard.ingestion.source import FeedError, Partition, Source
+from placard.ingestion.workers import (
+    WORKER_PROCESS_COUNT,
+    LoadOutcome,
+    LoadTask,
+    create_process_pool,
+    run_task,
+    run_task_in_worker,
+)
 
-# One partition is parsed while the others wait for a download or for the database.
-MAX_CONCURRENT_PARTITIONS = 3
+# Fewer partitions are loaded in about the time that it takes to start a worker process.
+MIN_PARALLEL_PARTITION_COUNT = 8
 PROGRESS_RECORD_INTERVAL = 1_000
 
+LoadFunction = Callable[[LoadTask], LoadOutcome]
 ProgressCallback = Callable[[float, str], None]
 """Takes the completed fraction of a source and a description of the current step."""
 
@@ -50,14 +59,9 @@ def ingest_source(engine: Engine, source: Source, options: IngestOptions) -> Sou
     result = SourceResult(source.id, absent_count=len(source.partitions) - len(partitions))
     start_time = time.monotonic()
     with lock_source(engine, source.id) as connection, ExitStack() as stack:
-        extra_count = min(len(partitions), MAX_CONCURRENT_PARTITIONS) - 1
-        connections = [
-            connection,
-            *(stack.enter_context(engine.connect()) for _ in range(extra_count)),
-        ]
         # Creating a client takes 0.1 s, in which it loads the certificate authorities.
         origin = options.input_directory or stack.enter_context(create_http_client())
-        _SourceJob(origin, partitions, options, result).run(connections)
+        _SourceJob(connection, origin, partitions, options, result).run()
         result.duration_seconds = time.monotonic() - start_time
         _finish_run(connection, partitions, result)
     return result
@@ -89,35 +93,46 @@ def _finish_run(connection: Connection, partitions: list[Partition], result: Sou
 
 
 class _SourceJob:
-    """Works through a queue of partitions, with one thread per connection."""
+    """Works through a queue of partitions, with one thread for each process that loads them."""
 
     def __init__(
         self,
+        connection: Connection,
         origin: Path | httpx.Client,
         partitions: list[Partition],
         options: IngestOptions,
         result: SourceResult,
     ) -> None:
+        self._connection = connection
         self._origin = origin
         self._options = options
         self._pending_partitions = deque(partitions)
         self._fractions = dict.fromkeys((partition.id for partition in partitions), 0.0)
         self._result = result
         self._mutex = Lock()
+        with connection.begin():
+            self._stored_versions = runs.fetch_current_versions(connection)
 
-    def run(self, connections: list[Connection]) -> None:
-        with ThreadPoolExecutor() as executor:
-            futures = [executor.submit(self._run_worker, other) for other in connections[1:]]
-            self._run_worker(connections[0])
+    def run(self) -> None:
+        if len(self._pending_partitions) < MIN_PARALLEL_PARTITION_COUNT:
+            self._drain_queue(self._load_locally)
+            return
+        with create_process_pool() as process_pool, ThreadPoolExecutor() as thread_pool:
+            load_in_worker = partial(self._load_in_worker, process_pool)
+            futures = [
+                thread_pool.submit(self._drain_queue, load_in_worker)
+                for _ in range(WORKER_PROCESS_COUNT)
+            ]
+            self._drain_queue(self._load_locally)
         for future in futures:
             future.result()
 
-    def _run_worker(self, connection: Connection) -> None:
+    def _drain_queue(self, load: LoadFunction) -> None:
         try:
             while partition := self._take_partition():
-                self._attempt_partition(connection, partition)
+                self._attempt_partition(partition, load)
         finally:
-            # After Ctrl-C or a lost connection, the other workers start nothing further.
+            # After Ctrl-C, a lost connection or a killed worker, no thread starts another load.
             with self._mutex:
                 self._pending_partitions.clear()
 
@@ -125,65 +140,66 @@ class _SourceJob:
         with self._mutex:
             return self._pending_partitions.popleft() if self._pending_partitions else None
 
-    def _attempt_partition(self, connection: Connection, partition: Partition) -> None:
+    def _attempt_partition(self, partition: Partition, load: LoadFunction) -> None:
         try:
             if isinstance(self._origin, Path):
-                self._load_directory(connection, partition, self._origin, None)
+                self._load_directory(partition, self._origin, None, load)
             else:
-                self._download_and_load(connection, partition, self._origin)
+                self._download_and_load(partition, self._origin, load)
+        except BrokenExecutor:
+            raise
         except Exception as error:
-            if connection.invalidated:
-                raise  # The source's lock may have been lost with the connection.
+            if self._connection.invalidated:
+                raise  # The source's lock was lost with the connection.
             self._result.failures.append(PartitionFailure(partition.id, describe_failure(error)))
-        self._report_progress(partition, 1, "finished")
+        self._report_progress(partition.id, 1, "finished")
 
     def _download_and_load(
-        self, connection: Connection, partition: Partition, client: httpx.Client
+        self, partition: Partition, client: httpx.Client, load: LoadFunction
     ) -> None:
-        self._report_progress(partition, 0, "downloading")
+        self._report_progress(partition.id, 0, "downloading")
         # Read before the download: a publication in between then causes a reload, never a skip.
         feed_version = partition.fetch_version(client)
-        if feed_version and self._options.skip_unchanged:
-            with connection.begin():
-                if runs.fetch_current_versions(connection).get(partition.id) == feed_version:
-                    return
+        is_unchanged = feed_version and feed_version == self._stored_versions.get(partition.id)
+        if is_unchanged and self._options.skip_unchanged:
+            return
         with TemporaryDirectory(prefix="placard-") as download_directory:
             partition.download(client, Path(download_directory))
-            self._load_directory(connection, partition, Path(download_directory), feed_version)
+            self._load_directory(partition, Path(download_directory), feed_version, load)
 
     def _load_directory(
-        self,
-        connection: Connection,
-        partition: Partition,
-        directory: Path,
-        feed_version: str | None,
+        self, partition: Partition, directory: Path, feed_version: str | None, load: LoadFunction
     ) -> None:
         for name in partition.file_names:
             if not (directory / name).is_file():
                 raise FeedError(f"{name} is missing from {directory}")
-        self._report_progress(partition, 0.25, "parsing")
-        report = ParseReport()
-        changes = load_partition(
-            connection,
+        self._report_progress(partition.id, 0.25, "parsing")
+        task = LoadTask(
             partition.id,
             partition.area_id,
-            self._track_records(partition, partition.parse(directory, report)),
-            report,
-            feed_version=feed_version,
-            allow_shrink=self._options.allow_shrink,
+            partition.parse,
+            directory,
+            feed_version,
+            self._options.allow_shrink,
         )
+        changes, report = load(task)
         with self._mutex:
             self._result.add_load(changes, report)
 
-    def _track_records(
-        self, partition: Partition, records: Iterable[PlaceRecord]
-    ) -> Iterator[PlaceRecord]:
-        for record_count, record in enumerate(records):
-            if record_count % PROGRESS_RECORD_INTERVAL == 0:
-                self._report_progress(partition, 0.5, f"loading, {record_count:,} places")
-            yield record
-        self._report_progress(partition, 0.75, "indexing")
+    def _load_in_worker(self, process_pool: Executor, task: LoadTask) -> LoadOutcome:
+        return process_pool.submit(run_task_in_worker, self._connection.engine.url, task).result()
 
-    def _report_progress(self, partition: Partition, fraction: float, step: str) -> None:
-        self._fractions[partition.id] = fraction
-        self._options.on_progress(fmean(self._fractions.values()), f"{partition.id}: {step}")
+    def _load_locally(self, task: LoadTask) -> LoadOutcome:
+        def parse_with_progress(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
+            for place_count, record in enumerate(task.parse(directory, report)):
+                if place_count % PROGRESS_RECORD_INTERVAL == 0:
+                    step = f"loading, {place_count:,} places"
+                    self._report_progress(task.partition_id, 0.5, step)
+                yield record
+            self._report_progress(task.partition_id, 0.75, "indexing")
+
+        return run_task(self._connection, task._replace(parse=parse_with_progress))
+
+    def _report_progress(self, partition_id: str, fraction: float, step: str) -> None:
+        self._fractions[partition_id] = fraction
+        self._options.on_progress(fmean(self._fractions.values()), f"{partition_id}: {step}")

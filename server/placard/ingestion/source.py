@@ -25,6 +25,7 @@ class Partition:
     """Return a value that changes with each publication, or None if the feed offers none."""
     download: Callable[[httpx.Client, Path], None]
     parse: Callable[[Path, ParseReport], Iterable[PlaceRecord]]
+    """Must be picklable in a source of many partitions, which worker processes load."""
 
 
 @dataclass(frozen=True)

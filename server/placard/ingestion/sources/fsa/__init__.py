@@ -1,5 +1,6 @@
 """UK Food Standards Agency: one open data file, and one partition, per local authority."""
 
+from functools import partial
 from pathlib import Path
 
 import httpx
@@ -15,6 +16,12 @@ FILE_URL = "https://ratings.food.gov.uk/api/open-data-files"
 AUTHORITY_URL = "https://api.ratings.food.gov.uk/Authorities"
 API_HEADERS = {"x-api-version": "2", "Accept": "application/json"}
 MAX_FILE_BYTES = 64 * 2**20
+
+
+def _parse_directory(
+    file_name: str, authority_name: str, directory: Path, report: ParseReport
+) -> list[PlaceRecord]:
+    return parse_authority_file(directory / file_name, authority_name, report)
 
 
 def _create_partition(area_id: str, authority: Authority) -> Partition:
@@ -35,9 +42,7 @@ def _create_partition(area_id: str, authority: Authority) -> Partition:
         url = f"{FILE_URL}/{file_name}"
         download_file(client, url, directory / file_name, max_bytes=MAX_FILE_BYTES)
 
-    def parse(directory: Path, report: ParseReport) -> list[PlaceRecord]:
-        return parse_authority_file(directory / file_name, authority.name, report)
-
+    parse = partial(_parse_directory, file_name, authority.name)
     return Partition(f"fsa-{authority.code}", area_id, (file_name,), fetch_version, download, parse)
 
 
