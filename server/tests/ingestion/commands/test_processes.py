@@ -1,6 +1,5 @@
 """The commands as processes: killed during a load, and running on a schedule."""
 
-import time
 from contextlib import contextmanager
 
 import httpx
@@ -9,15 +8,7 @@ from sqlalchemy import text
 
 from benchmarks.harness import find_free_port, wait_until_serving
 from tests.support.database import fetch_lock_pids, fetch_places, fetch_snapshot
-
-TIMEOUT_SECONDS = 120
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"condition not met in {TIMEOUT_SECONDS} s"
-        time.sleep(0.05)
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 
 def fetch_place_bodies(client, place_ids):
