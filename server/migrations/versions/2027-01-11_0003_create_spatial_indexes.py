@@ -16,6 +16,8 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_where=is_listed,
     )
+    # These statistics are a third of the time of ANALYZE, and generic plans do not use them.
+    op.execute("ALTER INDEX ix_places_geography ALTER COLUMN 1 SET STATISTICS 0")
     op.create_index("ix_places_lat_lng", "places", ["lat", "lng"], postgresql_where=is_listed)
     op.create_table(
         "map_points",

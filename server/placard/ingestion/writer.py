@@ -107,8 +107,9 @@ class PlaceWriter:
     def insert_places(self, contents: ContentsById) -> None:
         if not contents:
             return
-        self._write_places(INSERT_STAGED_PLACES, contents)
+        # Histories take the least Python, so they go first, while the next batch is being parsed.
         self._insert_histories(contents)
+        self._write_places(INSERT_STAGED_PLACES, contents)
         self.changes.added_ids.extend(contents)
 
     def update_places(self, contents: ContentsById) -> None:
@@ -135,8 +136,8 @@ class PlaceWriter:
         self._connection.execute(text("DROP TABLE staged"))
 
     def _insert_histories(self, contents: ContentsById) -> None:
-        self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
         self._copy_rows("violations", VIOLATION_COLUMN_TYPES, _generate_violation_rows(contents))
+        self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
 
     def _delete_histories(self, place_ids: Sequence[str]) -> None:
         for table_name in ("violations", "inspections"):
