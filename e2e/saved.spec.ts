@@ -77,3 +77,25 @@ test('swiping a second row closes the first', async ({ page }) => {
     .toBe(0);
   await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(1);
 });
+
+test('a short swipe opens nothing, and a later tap opens the place', async ({
+  page,
+}) => {
+  await savePlace(page, BARBECUE);
+  await openSavedTab(page);
+  const row = getRow(page, BARBECUE);
+
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 25, y + height / 2, { steps: 25 });
+  await page.mouse.up();
+  await expect(row).toBeVisible();
+
+  await expect(async () => {
+    await row.click({ timeout: 1000 });
+    await expect(page.getByRole('heading', { name: BARBECUE })).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
+});

@@ -1,7 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -10,13 +9,9 @@ import { Icon } from '../../components/Icon';
 import { PlaceRowContent, usePlaceRowText } from '../../components/PlaceRow';
 import { Typography } from '../../components/Typography';
 import type { SavedPlace } from '../../services/storage/savedPlaceSchema';
-import { useThemeColors } from '../../theme/colors';
 import { formatRowNote, formatRowSubtitle } from './snapshotText';
 
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate', label: 'Open' },
-  { name: 'delete', label: 'Delete' },
-];
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface SavedRowProps {
   savedPlace: SavedPlace;
@@ -37,9 +32,10 @@ function DeleteAction({
   return (
     <View aria-hidden={!isVisible} className="flex-row bg-cooked-fill">
       <Pressable
-        accessibilityRole="button"
-        onPress={onPress}
-        style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        role="button"
+        aria-label="Delete"
+        onPress={() => onPress()}
+        className="min-w-[88px] items-center justify-center gap-1 px-3 active:opacity-70"
       >
         <Icon icon={Trash2} color="onFill" />
         <Typography variant="captionBold" color="onFill">
@@ -50,15 +46,15 @@ function DeleteAction({
   );
 }
 
-// The pressables are Gesture Handler's, so that a swipe cancels the press.
+// The pressables are React Native's, because Gesture Handler's iOS button has no accessibility actions.
 export const SavedRow = memo(function SwipeableSavedRow({
   savedPlace,
   onOpen,
   onDelete,
   onReveal,
 }: SavedRowProps) {
-  const colors = useThemeColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // True from the start of a drag until the row has closed.
   const [isRevealed, setIsRevealed] = useState(false);
   // FlashList recycles the row, which must not stay open for another place.
   useLayoutEffect(() => {
@@ -72,11 +68,10 @@ export const SavedRow = memo(function SwipeableSavedRow({
   }, [isRevealed, savedPlace.placeId]);
 
   // Stable callbacks, because a new one rebuilds the swipeable's gestures and worklets.
-  const handleDragStart = useCallback(
-    () => onReveal(swipeableRef.current),
-    [onReveal],
-  );
-  const handleOpen = useCallback(() => setIsRevealed(true), []);
+  const handleDragStart = useCallback(() => {
+    setIsRevealed(true);
+    onReveal(swipeableRef.current);
+  }, [onReveal]);
   const handleClose = useCallback(() => setIsRevealed(false), []);
 
   const contentProps = {
@@ -85,8 +80,6 @@ export const SavedRow = memo(function SwipeableSavedRow({
     note: formatRowNote(savedPlace),
   };
   const { accessibilityLabel } = usePlaceRowText(contentProps);
-
-  const openPlace = () => onOpen(savedPlace.placeId);
 
   async function deletePlace(): Promise<void> {
     if (!(await onDelete(savedPlace))) {
@@ -99,49 +92,25 @@ export const SavedRow = memo(function SwipeableSavedRow({
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={handleDragStart}
-      onSwipeableWillOpen={handleOpen}
       onSwipeableClose={handleClose}
       renderRightActions={() => (
         <DeleteAction isVisible={isRevealed} onPress={deletePlace} />
       )}
     >
-      {/* eslint-disable-next-line react-native-a11y/no-nested-touchables -- Gesture Handler's iOS button exposes no accessibility actions, so this View represents it. */}
-      <View
-        accessible
+      <Pressable
         role="button"
         aria-label={accessibilityLabel}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' ? deletePlace() : openPlace()
+          nativeEvent.actionName === 'delete' && deletePlace()
         }
+        onPress={() => !isRevealed && onOpen(savedPlace.placeId)}
+        className="bg-background active:bg-surface-muted"
       >
-        <View aria-hidden>
-          <Pressable
-            accessible={false}
-            onPress={openPlace}
-            style={({ pressed }) => ({
-              backgroundColor: pressed
-                ? colors.surfaceMuted
-                : colors.background,
-            })}
-          >
-            <View className="mx-5 border-b border-border py-[13.5px]">
-              <PlaceRowContent {...contentProps} />
-            </View>
-          </Pressable>
+        <View className="mx-5 border-b border-border py-[13.5px]">
+          <PlaceRowContent {...contentProps} />
         </View>
-      </View>
+      </Pressable>
     </ReanimatedSwipeable>
   );
-});
-
-const styles = StyleSheet.create({
-  action: {
-    minWidth: 88,
-    paddingHorizontal: 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-  },
-  pressed: { opacity: 0.7 },
 });

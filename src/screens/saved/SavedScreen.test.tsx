@@ -24,9 +24,9 @@ async function openSavedTab(savedPlaces, options) {
 const findRow = place =>
   screen.findByRole('button', { name: new RegExp(`^${place.name},`) });
 
-async function performRowAction(place, actionName) {
+async function deleteRow(place) {
   await fireEvent(await findRow(place), 'accessibilityAction', {
-    nativeEvent: { actionName },
+    nativeEvent: { actionName: 'delete' },
   });
 }
 
@@ -70,7 +70,7 @@ test('a grade change is shown until it is acknowledged', async () => {
 
 test('opening a place refreshes it, and shows its change once', async () => {
   await openSavedTab([createSavedFixture(MID_AS_GRADE_A)]);
-  await performRowAction(mid, 'activate');
+  await fireEvent.press(await findRow(mid));
   await screen.findByText(CHANGE_TEXT);
   await pressButton('Back');
   expect(await findRow(mid)).toHaveAccessibleName(/grade B, Mid/);
@@ -81,7 +81,7 @@ test("the API's 404 marks a place as removed and keeps it", async () => {
   fixtureServer.configure({ places: [] });
   await openSavedTab([createSavedFixture(clean, 2)]);
   await screen.findByRole('button', { name: REMOVED_TEXT });
-  await performRowAction(clean, 'activate');
+  await fireEvent.press(await findRow(clean));
   await screen.findByRole('heading', { name: clean.name });
   expect(screen.getByText(/This is the grade as of/)).toHaveTextContent(
     REMOVED_TEXT,
@@ -101,7 +101,7 @@ test.each(['unavailable', 'proxyNotFound', 'captivePortal'])(
 test('Undo restores a deleted place with its saved date', async () => {
   const savedAt = '2026-06-02T12:00:00.000Z';
   await openSavedTab([{ ...createSavedFixture(clean), savedAt }]);
-  await performRowAction(clean, 'delete');
+  await deleteRow(clean);
   await screen.findByText('Save places to see them here.');
   await pressButton('Undo');
   expect(await findRow(clean)).toHaveAccessibleName(/Saved Jun 2, 2026/);
@@ -111,7 +111,7 @@ test('a failed delete is reported and keeps the row', async () => {
   await openSavedTab([createSavedFixture(clean)], {
     device: { isStorageWritable: false },
   });
-  await performRowAction(clean, 'delete');
+  await deleteRow(clean);
   await screen.findByText(/Couldn't save that change/);
   expect(await findRow(clean)).toBeOnTheScreen();
 });
@@ -140,7 +140,7 @@ test('a failed read shows an error with a retry, not the empty state', async () 
 test('the Undo toast shortens a long name', async () => {
   const place = { ...clean, name: 'The Original Wood-Fired Kitchen and Bar' };
   await openSavedTab([createSavedFixture(place)]);
-  await performRowAction(place, 'delete');
+  await deleteRow(place);
   expect(
     await screen.findByText('Removed The Original Wood-Fired Kitc…'),
   ).toBeOnTheScreen();
