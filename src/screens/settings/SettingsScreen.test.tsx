@@ -32,7 +32,8 @@ test('the data sources can be retried after a failure', async () => {
 
 test('the distance units survive a restart', async () => {
   await renderWithProviders(<SettingsScreen />);
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Metric' }));
+  await screen.findByText('New York City');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Metric' }));
   await screen.unmount();
   await renderWithProviders(<SettingsScreen />);
   await screen.findByText('New York City');
