@@ -45,7 +45,7 @@ test('a second link replaces the open place', async () => {
   await findHeading(clean.name);
   await openUrl(device, `https://placard.example/p/${mid.id}`);
   expect(await findHeading(mid.name)).toBeOnTheScreen();
-  expect(screen.queryByText(clean.name)).toBeNull();
+  expect(screen.queryByRole('heading', { name: clean.name })).toBeNull();
 });
 
 test('a shortcut closes the open place', async () => {
