@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBoundsAround } from '../../src/utils/bounds';
 import { fixtureServer, renderApp } from '.';
+import { pressControl } from './searchActions';
 
-export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
+export { pressControl };
 
 export async function renderMapTab(options) {
   const handles = await renderApp(options);

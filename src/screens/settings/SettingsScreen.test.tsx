@@ -32,8 +32,7 @@ test('the data sources can be retried after a failure', async () => {
 
 test('the distance units survive a restart', async () => {
   await renderWithProviders(<SettingsScreen />);
-  await screen.findByText('New York City');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Metric' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Metric' }));
   await screen.unmount();
   await renderWithProviders(<SettingsScreen />);
   await screen.findByText('New York City');
