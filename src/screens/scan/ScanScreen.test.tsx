@@ -14,6 +14,7 @@ import {
   GRANTED_PERMISSIONS,
   layOutScanScreen,
 } from '../../../dev/testing/scan';
+import { pressButton } from '../../../dev/testing/searchActions';
 import { ScanScreen } from './ScanScreen';
 
 const PLACES = [
@@ -29,8 +30,6 @@ const openScan = (deviceState = {}, services = {}) =>
     services,
   });
 
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const getOutputValues = (device, outputType) =>
   device
     .getState()
