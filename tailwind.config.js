@@ -3,19 +3,9 @@ const plugin = require('tailwindcss/plugin');
 
 const fontFamilies = require('./src/theme/fontFamilies.json');
 const palettes = require('./src/theme/palettes.json');
+const typeScale = require('./src/theme/typeScale.json');
 
 const PIXELS_PER_REM = 16;
-const LINE_HEIGHTS_BY_FONT_SIZE = {
-  12: 16,
-  13: 17,
-  14: 20,
-  15: 22,
-  16: 21,
-  20: 26,
-  22: 28,
-  28: 34,
-  32: 38,
-};
 
 const mapEntries = (object, mapper) =>
   Object.fromEntries(Object.entries(object).map(mapper));
@@ -45,13 +35,10 @@ module.exports = {
       ]),
     },
     // Only text is sized in rem, so the root font size scales text and nothing else, like the OS font scale.
-    fontSize: mapEntries(
-      LINE_HEIGHTS_BY_FONT_SIZE,
-      ([fontSize, lineHeight]) => [
-        fontSize,
-        [toRem(fontSize), toRem(lineHeight)],
-      ],
-    ),
+    fontSize: mapEntries(typeScale, ([fontSize, { lineHeight }]) => [
+      fontSize,
+      [toRem(fontSize), toRem(lineHeight)],
+    ]),
     spacing: mapEntries(defaultTheme.spacing, ([step, length]) => [
       step,
       length.endsWith('rem')

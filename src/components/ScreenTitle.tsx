@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Typography } from './Typography';
 
-/** The title does not scroll, so larger text would leave no room for the content. */
-const MAX_FONT_SCALE = 1.5;
+/** The subtitle does not scroll, so larger text would leave no room for the content. */
+const MAX_SUBTITLE_FONT_SCALE = 1.5;
 
 interface ScreenTitleProps {
   title: string;
@@ -17,12 +17,7 @@ export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
   return (
     <View>
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Typography
-          role="heading"
-          variant="display"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="shrink"
-        >
+        <Typography role="heading" variant="display" className="shrink">
           {title}
         </Typography>
         {accessory}
@@ -30,7 +25,7 @@ export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
       {subtitle ? (
         <Typography
           color="textMuted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
           className="-mt-0.5"
         >
           {subtitle}

@@ -2,7 +2,11 @@ import clsx from 'clsx';
 import { Text, type TextProps } from 'react-native';
 
 import { useThemeColors, type ColorToken } from '../theme/colors';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/textVariants';
+import {
+  MAX_FONT_SCALES,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../theme/textVariants';
 
 export interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -14,6 +18,7 @@ export interface TypographyProps extends TextProps {
 export function Typography({
   variant = 'body',
   color = 'text',
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   className,
   style,
   ...textProps
@@ -23,6 +28,7 @@ export function Typography({
     <Text
       className={clsx(TEXT_VARIANTS[variant], className)}
       style={[{ color: colors[color] }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
     />
   );

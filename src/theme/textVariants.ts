@@ -1,4 +1,6 @@
-/** The type scale. Sizes and families are defined in tailwind.config.js. */
+import typeScale from './typeScale.json';
+
+/** Sizes are defined in typeScale.json, and families in fontFamilies.json. */
 export const TEXT_VARIANTS = {
   display: 'font-serif-extrabold text-32',
   title: 'font-serif-extrabold text-28',
@@ -21,3 +23,11 @@ export const TEXT_VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Bounds on the OS font scale. Without them, one word of a heading at 200% is wider than a small phone. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: typeScale[32].maxFontScale,
+  title: typeScale[28].maxFontScale,
+  subtitle: typeScale[22].maxFontScale,
+  heading: typeScale[20].maxFontScale,
+};

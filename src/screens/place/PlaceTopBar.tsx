@@ -17,11 +17,7 @@ export function PlaceTopBar({ title }: { title: string | undefined }) {
       <BackButton />
       {title && (
         <Animated.View entering={FadeIn.duration(150)} style={styles.title}>
-          <Typography
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-          >
+          <Typography variant="heading" numberOfLines={1}>
             {title}
           </Typography>
         </Animated.View>

@@ -56,12 +56,7 @@ export function SettingsScreen() {
     <ScreenContainer>
       <View className="flex-row items-center gap-3 border-b border-border px-5 pb-2 pt-1">
         <BackButton />
-        <Typography
-          role="heading"
-          variant="subtitle"
-          maxFontSizeMultiplier={2}
-          className="flex-1"
-        >
+        <Typography role="heading" variant="subtitle" className="flex-1">
           Settings
         </Typography>
       </View>
