@@ -33,6 +33,20 @@ describe('the Near me list', () => {
     );
   });
 
+  test.each([
+    ['approximate', 1],
+    ['granted', 0],
+  ])(
+    'with location %s there are %i notices of rough distances',
+    async (locationPermission, expectedCount) => {
+      await renderApp({ device: { locationPermission } });
+      await screen.findByText('Juniper & Rye');
+      expect(screen.queryAllByText(/distances are rough/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   test('a denied permission offers the system settings', async () => {
     const { device } = await renderApp({
       device: { locationPermission: 'blocked' },

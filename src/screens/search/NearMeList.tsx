@@ -48,7 +48,7 @@ export function NearMeList({
   onOpenPlace,
   onSelectArea,
 }: NearMeListProps) {
-  const { origin, blockedView } = useSearchOrigin(true);
+  const { origin, blockedView, accuracyNotice } = useSearchOrigin(true);
   const searchQuery = usePlaceSearchQuery(
     origin && { ...origin, radius: RADIUS_METERS },
   );
@@ -70,6 +70,7 @@ export function NearMeList({
             )}
             className="px-5 pt-3"
           />
+          {nearestPlace && accuracyNotice}
         </>
       }
       renderPlace={place => (

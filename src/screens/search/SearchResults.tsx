@@ -81,7 +81,7 @@ function NoResultsView({
 
 export function SearchResults(props: SearchResultsProps) {
   const { query, area, isNearMe, onOpenPlace } = props;
-  const { origin, blockedView } = useSearchOrigin(isNearMe);
+  const { origin, blockedView, accuracyNotice } = useSearchOrigin(isNearMe);
 
   function getParameters(q: string): PlaceSearchParameters | null {
     return isNearMe
@@ -110,6 +110,7 @@ export function SearchResults(props: SearchResultsProps) {
       key={isNearMe ? 'nearMe' : area?.id}
       searchQuery={searchQuery}
       results={results}
+      header={results?.places[0] && accuracyNotice}
       renderPlace={place => (
         <ResultRow
           place={place}

@@ -1,8 +1,10 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Radius from 'lucide-react-native/icons/radius';
 import type { ReactElement } from 'react';
 
+import { Notice } from '../../components/Notice';
 import { StateView } from '../../components/StateView';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { usePermission } from '../../hooks/usePermission';
@@ -15,6 +17,8 @@ interface SearchOrigin {
   origin: Coordinates | null;
   /** Explains why there is no `origin`. Null while one is expected. */
   blockedView: ReactElement | null;
+  /** Qualifies the distances from an approximate `origin`. */
+  accuracyNotice?: ReactElement;
 }
 
 /** Returns the position for a nearby search. With `isEnabled` false it reads none. */
@@ -55,7 +59,7 @@ export function useSearchOrigin(isEnabled: boolean): SearchOrigin {
             icon={LocateOff}
             title="Can't find your location"
             message="Check that location services are on, then try again."
-            action={{ label: 'Try again', onPress: retry }}
+            action={{ label: 'Retry', onPress: retry }}
           />
         ) : null;
     }
@@ -64,7 +68,20 @@ export function useSearchOrigin(isEnabled: boolean): SearchOrigin {
   if (!isEnabled) {
     return { origin: null, blockedView: null };
   }
-  return position
-    ? { origin: { lat: position.lat, lng: position.lng }, blockedView: null }
-    : { origin: null, blockedView: renderBlockedView() };
+  if (!position) {
+    return { origin: null, blockedView: renderBlockedView() };
+  }
+  return {
+    origin: { lat: position.lat, lng: position.lng },
+    blockedView: null,
+    accuracyNotice: permission.isPrecise ? undefined : (
+      <Notice
+        icon={Radius}
+        action={{ label: 'Settings', onPress: permission.openSettings }}
+        className="mx-5 mt-2"
+      >
+        Precise location is off, so these distances are rough.
+      </Notice>
+    ),
+  };
 }
