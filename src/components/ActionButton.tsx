@@ -19,6 +19,11 @@ const VARIANTS = {
   },
 } as const;
 
+const DISABLED_APPEARANCE = {
+  className: 'border-surface-muted bg-surface-muted',
+  color: 'textMuted',
+} as const;
+
 interface ActionButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -34,7 +39,9 @@ export function ActionButton({
   isDisabled = false,
   className,
 }: ActionButtonProps) {
-  const { className: variantClassName, color } = VARIANTS[variant];
+  const { className: variantClassName, color } = isDisabled
+    ? DISABLED_APPEARANCE
+    : VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -44,7 +51,6 @@ export function ActionButton({
       className={clsx(
         'min-h-[46px] flex-row items-center justify-center gap-1.5 rounded-full border py-2 active:opacity-70',
         icon ? 'px-3.5' : 'px-6',
-        isDisabled && 'opacity-50',
         variantClassName,
         className,
       )}

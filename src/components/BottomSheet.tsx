@@ -33,6 +33,8 @@ const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
 const TALL_HEIGHT_RATIO = 0.78;
+/** On a small phone a tall sheet takes all the height there is, which its list needs at large text. */
+const MIN_TALL_HEIGHT = 640;
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -158,7 +160,12 @@ function SheetPanel({
               borderColor: colors.border,
               paddingBottom: insets.bottom,
             },
-            isTall && { height: windowHeight * TALL_HEIGHT_RATIO },
+            isTall && {
+              height: Math.max(
+                MIN_TALL_HEIGHT,
+                windowHeight * TALL_HEIGHT_RATIO,
+              ),
+            },
             slideStyle,
           ]}
         >
@@ -169,7 +176,6 @@ function SheetPanel({
                 <Typography
                   role="heading"
                   variant="subtitle"
-                  maxFontSizeMultiplier={1.5}
                   className={accessory ? 'shrink' : 'flex-1'}
                 >
                   {title}

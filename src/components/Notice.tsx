@@ -29,14 +29,15 @@ export function Notice({
   const colors = useThemeColors();
   return (
     <View
-      className={clsx(
-        'flex-row rounded-xl pl-3.5',
-        !action && 'pr-3.5',
-        className,
-      )}
+      className={clsx('flex-row flex-wrap justify-end rounded-xl', className)}
       style={{ backgroundColor: colors[`${tone}Muted`] }}
     >
-      <View className="flex-1 flex-row gap-2.5 py-3.5">
+      <View
+        className={clsx(
+          'max-w-full grow basis-[200px] flex-row gap-2.5 p-3.5',
+          action && 'pr-1',
+        )}
+      >
         <Icon icon={icon} size={18} color={tone} />
         <Typography variant="caption" color={tone} className="flex-1">
           {children}
@@ -47,7 +48,7 @@ export function Notice({
           role="button"
           aria-label={action.label}
           onPress={() => action.onPress()}
-          className="max-w-[45%] justify-center px-3.5 active:opacity-70"
+          className="min-h-11 min-w-11 justify-center px-3.5 active:opacity-70"
         >
           <Typography variant="captionBold" color={tone}>
             {action.label}

@@ -10,9 +10,15 @@ import {
   formatGrade,
   getGradeNote,
   getUnabridgedGrade,
+  preventPostcodeBreaks,
   type PlaceGrade,
 } from '../utils/placeText';
-import { joinParts, splitByRanges, type TextRange } from '../utils/text';
+import {
+  joinParts,
+  preventLineBreaks,
+  splitByRanges,
+  type TextRange,
+} from '../utils/text';
 import { GradeBadge } from './GradeBadge';
 import { Typography } from './Typography';
 import { VerdictChip } from './VerdictChip';
@@ -30,6 +36,8 @@ export interface PlaceRowContentProps {
   /** Replaces the inspection date. */
   note?: string;
   distanceMeters?: number;
+  /** Shortens the name and the subtitle, which keeps the verdict visible in a card of limited height. */
+  isCompact?: boolean;
   highlightRanges?: readonly TextRange[];
   subtitleHighlightRanges?: readonly TextRange[];
 }
@@ -97,16 +105,22 @@ function renderHighlights(
 
 /** The row without padding, divider or press handling, for cards and swipeable rows. */
 export function PlaceRowContent(props: PlaceRowContentProps) {
-  const { place, subtitle, highlightRanges, subtitleHighlightRanges } = props;
+  const {
+    place,
+    subtitle,
+    isCompact,
+    highlightRanges,
+    subtitleHighlightRanges,
+  } = props;
   const { note, isOld, distance } = usePlaceRowText(props);
   return (
-    <View className="flex-row items-center gap-3.5">
+    <View className="flex-row items-start gap-3.5">
       <GradeBadge badge={place.badge} verdict={place.verdict} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Typography
             variant="name"
-            numberOfLines={3}
+            numberOfLines={isCompact ? 2 : 3}
             // Without `shrink`: Yoga ignores the basis of a sole child that both grows and shrinks, so the row would never wrap.
             className="max-w-full grow basis-[150px]"
           >
@@ -122,11 +136,11 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
           <Typography
             variant="caption"
             color="textMuted"
-            numberOfLines={3}
+            numberOfLines={isCompact ? 1 : 3}
             className="-mt-px"
           >
             {renderHighlights(
-              subtitle,
+              preventPostcodeBreaks(subtitle),
               subtitleHighlightRanges,
               'captionStrong',
             )}
@@ -139,7 +153,7 @@ export function PlaceRowContent(props: PlaceRowContentProps) {
             {isOld && note ? ' · ' : null}
             {isOld && (
               <Typography variant="footnoteBold" color="textMuted">
-                {OLD_INSPECTION_LABEL}
+                {preventLineBreaks(OLD_INSPECTION_LABEL)}
               </Typography>
             )}
           </Typography>

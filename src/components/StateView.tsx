@@ -44,7 +44,7 @@ function StateIllustration({ icon }: { icon: LucideIcon }) {
 /** An empty, denied or error state, centered in the remaining space. Put it in a scroll view or list, for large text. */
 export function StateView({ icon, title, message, action }: StateViewProps) {
   return (
-    <View className="grow items-center justify-center px-8 py-8">
+    <View className="grow items-center justify-center px-5 py-8">
       <StateIllustration icon={icon} />
       <Typography
         role="heading"
@@ -53,7 +53,10 @@ export function StateView({ icon, title, message, action }: StateViewProps) {
       >
         {title}
       </Typography>
-      <Typography color="textMuted" className="mt-2 max-w-full text-center">
+      <Typography
+        color="textMuted"
+        className="mt-2 w-full max-w-[326px] text-center"
+      >
         {message}
       </Typography>
       {action && <ActionButton {...action} className="mt-[22px]" />}

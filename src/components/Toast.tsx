@@ -28,13 +28,13 @@ export function Toast({
     >
       <View
         role="alert"
-        className="min-h-[46px] flex-row rounded-xl bg-text"
+        className="min-h-[46px] flex-row flex-wrap justify-end rounded-xl bg-text"
         style={shadows.high}
       >
         <Typography
           variant="small"
           color="background"
-          className="flex-1 px-4 py-[13px]"
+          className="max-w-full grow basis-[200px] px-4 py-[13px]"
         >
           {message}
         </Typography>
@@ -46,7 +46,7 @@ export function Toast({
               onDismiss();
               action.onPress();
             }}
-            className="justify-center px-4 active:opacity-70"
+            className="min-h-11 justify-center px-4 active:opacity-70"
           >
             <Typography variant="smallBold" color="background">
               {action.label}

@@ -38,7 +38,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-5 rounded-full border border-border bg-surface/[0.97] p-[5px]"
+      className="absolute inset-x-5 rounded-full border border-border bg-surface p-[5px]"
       style={[shadows.high, { bottom, height: TAB_BAR_HEIGHT }]}
     >
       <View role="tablist" className="flex-1 flex-row">

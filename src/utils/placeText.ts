@@ -1,6 +1,8 @@
 import type { PlaceSummary } from '../services/api/types';
 import { CATEGORY_LABELS } from './labels';
-import { joinParts } from './text';
+import { joinParts, preventLineBreaks } from './text';
+
+const UK_POSTCODE_PATTERN = /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/g;
 
 export type PlaceGrade = Pick<
   PlaceSummary,
@@ -42,4 +44,9 @@ export function formatStreetAndCategory({
   category,
 }: Pick<PlaceSummary, 'streetAddress' | 'category'>): string {
   return joinParts([streetAddress, CATEGORY_LABELS[category]]);
+}
+
+/** Keeps each UK postcode in `text` on one line. Character offsets are unchanged. */
+export function preventPostcodeBreaks(text: string): string {
+  return text.replace(UK_POSTCODE_PATTERN, preventLineBreaks);
 }

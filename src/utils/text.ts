@@ -41,3 +41,8 @@ export function splitByRanges(
   segments.push({ text: text.slice(offset), isHighlighted: false });
   return segments.filter(segment => segment.text !== '');
 }
+
+/** Replaces each space with a no-break space, so that `text` wraps as one word. Character offsets are unchanged. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -110,7 +110,7 @@ describe('selection', () => {
       within(screen.getByTestId('map-card')).getByText('Two Anchors Grill'),
     ).toBeOnTheScreen();
 
-    await pressControl(/^See all 2 places here/);
+    await pressControl(/^See both places here/);
     await pressControl(/^Juniper & Rye, grade A/);
     expect(await findDetailHeading('Juniper & Rye')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { RadioPills } from '../../components/RadioPills';
@@ -58,7 +58,6 @@ export function NeighborhoodList({
   onChooseArea,
 }: NeighborhoodListProps) {
   const { data, error, refetch } = useNeighborhoodsQuery(area.id);
-  const listRef = useRef<FlatList<Neighborhood>>(null);
   const [text, setText] = useState('');
   const [order, setOrder] = useState<NeighborhoodOrder>('name');
   const sortedNeighborhoods = useMemo(
@@ -99,40 +98,39 @@ export function NeighborhoodList({
   }
 
   return (
-    <View className="flex-1">
-      <View className="px-5 pb-1">
-        <SearchField
-          label="Filter neighborhoods"
-          value={text}
-          onChangeText={nextText => {
-            setText(nextText);
-            listRef.current?.scrollToOffset({ offset: 0, animated: false });
-          }}
-        />
-      </View>
-      <FlatList
-        ref={listRef}
-        data={neighborhoods}
-        keyExtractor={neighborhood => neighborhood.id}
-        renderItem={({ item }) => (
-          <NeighborhoodRow neighborhood={item} onPress={onSelect} />
-        )}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={<OrderPicker order={order} onChange={setOrder} />}
-        ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={
-          neighborhoods.length > 0 ? (
-            <Typography
-              variant="footnote"
-              color="textMuted"
-              className="px-5 py-4"
-            >
-              {area.boundaryAttribution}
-            </Typography>
-          ) : undefined
-        }
-      />
-    </View>
+    <FlatList
+      data={neighborhoods}
+      keyExtractor={neighborhood => neighborhood.id}
+      renderItem={({ item }) => (
+        <NeighborhoodRow neighborhood={item} onPress={onSelect} />
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The controls scroll with the list, since at large text they would leave it no room.
+      ListHeaderComponent={
+        <>
+          <View className="px-5 pb-1">
+            <SearchField
+              label="Filter neighborhoods"
+              value={text}
+              onChangeText={setText}
+            />
+          </View>
+          <OrderPicker order={order} onChange={setOrder} />
+        </>
+      }
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        neighborhoods.length > 0 ? (
+          <Typography
+            variant="footnote"
+            color="textMuted"
+            className="px-5 py-4"
+          >
+            {area.boundaryAttribution}
+          </Typography>
+        ) : undefined
+      }
+    />
   );
 }

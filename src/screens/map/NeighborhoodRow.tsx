@@ -42,10 +42,14 @@ export function NeighborhoodRow({
     >
       <View className="gap-2 border-b border-border py-[13px]">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Typography variant="name" className="shrink grow basis-[120px]">
+          <Typography variant="name" className="max-w-full">
             {name}
           </Typography>
-          <Typography variant="caption" color="textMuted" className="shrink">
+          <Typography
+            variant="caption"
+            color="textMuted"
+            className="max-w-full grow text-right"
+          >
             {shareText ? (
               <>
                 <Typography variant="captionBold">{shareText}</Typography>

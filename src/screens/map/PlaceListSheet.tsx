@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Fragment } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Notice } from '../../components/Notice';
@@ -45,11 +45,14 @@ export function PlaceListSheet({
       onPress={onOpenPlace}
     />
   );
-  const notice = message ? (
-    <Notice icon={message.icon} className="mx-5 mb-1">
-      {message.text}
-    </Notice>
-  ) : null;
+  const header = (
+    <View className="gap-2 px-5">
+      <Typography variant="caption" color="textMuted">
+        {formatCount(places.length, 'place')}
+      </Typography>
+      {message && <Notice icon={message.icon}>{message.text}</Notice>}
+    </View>
+  );
 
   function renderContent() {
     if (isTall) {
@@ -58,7 +61,7 @@ export function PlaceListSheet({
           data={places}
           keyExtractor={place => place.id}
           renderItem={({ item }) => renderRow(item)}
-          ListHeaderComponent={notice}
+          ListHeaderComponent={header}
         />
       );
     }
@@ -79,7 +82,7 @@ export function PlaceListSheet({
     }
     return (
       <ScrollView alwaysBounceVertical={false}>
-        {notice}
+        {header}
         {places.map(place => (
           <Fragment key={place.id}>{renderRow(place)}</Fragment>
         ))}
@@ -93,13 +96,6 @@ export function PlaceListSheet({
       isTall={isTall}
       title={title}
       onClose={onClose}
-      accessory={
-        places.length > 0 && (
-          <Typography variant="caption" color="textMuted">
-            {formatCount(places.length, 'place')}
-          </Typography>
-        )
-      }
     >
       {renderContent()}
     </BottomSheet>

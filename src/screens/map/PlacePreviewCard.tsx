@@ -71,7 +71,10 @@ export function PlacePreviewCard({
     transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
   }));
 
-  const stackLabel = `See all ${stack.length} places here`;
+  const stackLabel =
+    stack.length === 2
+      ? 'See both places here'
+      : `See all ${stack.length} places here`;
   const stackVerdicts = formatStackVerdicts(stack);
   return (
     <Animated.View testID="map-card" style={[styles.container, entryStyle]}>
@@ -87,7 +90,7 @@ export function PlacePreviewCard({
             onPress={() => onOpenPlace(place.id)}
             className="p-3.5 active:opacity-70"
           >
-            <PlaceRowContent {...contentProps} />
+            <PlaceRowContent isCompact {...contentProps} />
           </Pressable>
           {stack.length > 1 && (
             <Pressable

@@ -36,7 +36,7 @@ export function CleanAlternatives({
     <View className="-mx-5 mt-2">
       <SectionHeading
         title="Clean places nearby"
-        note="Distance from here"
+        note="Distance from this place"
         className="px-5"
       />
       {data?.places.map(place => (
@@ -53,7 +53,7 @@ export function CleanAlternatives({
       {!isPending && !data && (
         <Notice
           icon={CloudAlert}
-          action={{ label: 'Try again', onPress: refetch }}
+          action={{ label: 'Retry', onPress: refetch }}
           className="mx-5 mt-2"
         >
           Nearby places didn't load.

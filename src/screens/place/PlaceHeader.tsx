@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Typography } from '../../components/Typography';
 import type { PlaceSummary } from '../../services/api/types';
 import { CATEGORY_LABELS } from '../../utils/labels';
+import { preventPostcodeBreaks } from '../../utils/placeText';
 import { joinParts } from '../../utils/text';
 
 /** Longer names use a smaller title, which keeps the grade on the first screen. */
@@ -16,7 +17,6 @@ export function PlaceHeader({ place }: { place: PlaceSummary }) {
         variant={
           place.name.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'
         }
-        maxFontSizeMultiplier={1.5}
         selectable
       >
         {place.name}
@@ -24,7 +24,7 @@ export function PlaceHeader({ place }: { place: PlaceSummary }) {
       <Typography variant="small" color="textMuted" selectable>
         {joinParts([
           CATEGORY_LABELS[place.category],
-          place.address || place.areaName,
+          preventPostcodeBreaks(place.address) || place.areaName,
           !place.streetAddress && 'Street address not published',
         ])}
       </Typography>

@@ -1,7 +1,7 @@
 import type { PlaceDetail, PlaceSummary } from '../../services/api/types';
 import { formatDate, formatRelativeAge } from '../../utils/dates';
 import { getUnabridgedGrade } from '../../utils/placeText';
-import { joinParts } from '../../utils/text';
+import { joinParts, preventLineBreaks } from '../../utils/text';
 
 /** A list row or a saved snapshot has the summary fields only. */
 export type DisplayedPlace = PlaceSummary & Partial<PlaceDetail>;
@@ -42,6 +42,6 @@ export function getInspectionDateText({
   }
   return joinParts([
     formatDate(inspectionDate, country),
-    formatRelativeAge(inspectionDate),
+    preventLineBreaks(formatRelativeAge(inspectionDate)),
   ]);
 }
