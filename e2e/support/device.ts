@@ -17,10 +17,10 @@ export async function openApp(
 
 /** Changes the fake device. The change survives `page.reload()`. */
 export function setDeviceState(page: Page, changes: Partial<DeviceState>) {
-  return page.evaluate(state => window.placardDevice.setState(state), changes);
+  return page.evaluate(state => window.placardDevice!.setState(state), changes);
 }
 
 /** Returns the shared messages, opened URLs, prompts and haptics since the page loaded. */
 export function getDeviceOutputs(page: Page) {
-  return page.evaluate(() => window.placardDevice.getState().outputs);
+  return page.evaluate(() => window.placardDevice!.getState().outputs);
 }
