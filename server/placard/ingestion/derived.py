@@ -20,7 +20,7 @@ def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     # A second thread computes the geocode entries while this one waits for the database.
     with ThreadPoolExecutor(1) as executor:
         geocode_entries = executor.submit(create_address_entries, addresses, country)
-        refresh_neighborhoods(connection, changes)
         refresh_map_points(connection, changes)
+        refresh_neighborhoods(connection, changes)
         refresh_search_index(connection, changes)
     replace_address_entries(connection, changes, geocode_entries.result())

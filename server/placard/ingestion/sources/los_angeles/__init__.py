@@ -75,11 +75,15 @@ BUSINESS_TYPES = {
 }
 PERFECT_SCORE = 100
 
+ViolationsBySerialNumber = Mapping[str, list[ViolationRecord]]
+
 
 class Visit(NamedTuple):
     date: date
     serial_number: str
-    inspection: InspectionRecord
+    service: str | None
+    grade: str | None
+    score: int | None
     place_values: Row
 
 
@@ -91,15 +95,14 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
         try:
             permit_id = parse_key(row[0])
-            visit = _parse_visit(row, violations)
+            visit = _parse_visit(row)
         except ValueError as error:
             rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
             continue
         visits_by_permit[permit_id].append(visit)
-    del violations
     for permit_id, visits in visits_by_permit.items():
         visits.sort(key=_get_visit_order, reverse=True)
-        place = _create_place(permit_id, visits, points, report)
+        place = _create_place(permit_id, visits, violations, points, report)
         if place and place.name:
             yield rejected_rows.withhold_uncertain_grade(place)
         elif place:
@@ -116,21 +119,30 @@ def _read_facility_points(path: Path) -> dict[str, Coordinates]:
     return points
 
 
-def _parse_visit(row: Row, violations: Mapping[str, list[ViolationRecord]]) -> Visit:
+def _parse_visit(row: Row) -> Visit:
     _, date_text, serial_number, service, score_text, grade = row[: len(VISIT_COLUMNS)]
-    serial_number = serial_number.strip()
-    inspection_date, score = parse_date(date_text), parse_score(score_text)
-    cited_violations = sort_violations(set(violations.get(serial_number, ())))
-    inspection = InspectionRecord(
-        inspection_date,
+    return Visit(
+        parse_date(date_text),
+        serial_number.strip(),
         _format_service(service),
         # A score below 70 has no letter. The score is then the published result.
         grade.strip().upper() or None,
-        score,
-        None,
-        cited_violations if cited_violations or score == PERFECT_SCORE else None,
+        parse_score(score_text),
+        row[len(VISIT_COLUMNS) :],
     )
-    return Visit(inspection_date, serial_number, inspection, row[len(VISIT_COLUMNS) :])
+
+
+def _create_inspection(visit: Visit, violations: ViolationsBySerialNumber) -> InspectionRecord:
+    cited_violations = sort_violations(set(violations.get(visit.serial_number, ())))
+    is_published = bool(cited_violations) or visit.score == PERFECT_SCORE
+    return InspectionRecord(
+        visit.date,
+        visit.service,
+        visit.grade,
+        visit.score,
+        None,
+        cited_violations if is_published else None,
+    )
 
 
 @lru_cache(maxsize=64)
@@ -139,11 +151,15 @@ def _format_service(text: str) -> str | None:
 
 
 def _get_visit_order(visit: Visit) -> tuple[date, str, int]:
-    return visit.date, visit.serial_number, -(visit.inspection.score or 0)
+    return visit.date, visit.serial_number, -(visit.score or 0)
 
 
 def _create_place(
-    permit_id: str, visits: list[Visit], points: Mapping[str, Coordinates], report: ParseReport
+    permit_id: str,
+    visits: list[Visit],
+    violations: ViolationsBySerialNumber,
+    points: Mapping[str, Coordinates],
+    report: ParseReport,
 ) -> PlaceRecord | None:
     values = visits[0].place_values
     status, program_name, element, facility_id, facility_name, address, city, zip_code = values
@@ -158,7 +174,8 @@ def _create_place(
     if business_type is BusinessType.NON_PUBLIC:
         return None
     name = clean_text(program_name) or clean_text(facility_name)
-    current = visits[0].inspection
+    current = visits[0]
+    distinct_visits = {visit.serial_number: visit for visit in visits}.values()
     return PlaceRecord(
         source_record_id=permit_id,
         name=name,
@@ -172,7 +189,7 @@ def _create_place(
         source_grade=current.grade,
         source_score=current.score,
         inspection_date=current.date,
-        inspections=tuple({visit.serial_number: visit.inspection for visit in visits}.values()),
+        inspections=tuple([_create_inspection(visit, violations) for visit in distinct_visits]),
     )
 
 
