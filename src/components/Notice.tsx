@@ -34,7 +34,7 @@ export function Notice({
     >
       <View
         className={clsx(
-          'max-w-full grow basis-[200px] flex-row gap-2.5 p-3.5',
+          'max-w-full grow basis-[190px] flex-row gap-2.5 p-3.5',
           action && 'pr-1',
         )}
       >
