@@ -15,7 +15,7 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
   unrated: 'Unrated',
 };
 
-/** `other` has no label: it covers pubs, hotels, shops and trucks. */
+/** Rows omit `other`, which says little: it covers pubs, hotels, shops and trucks. */
 export const CATEGORY_LABELS: Record<PlaceCategory, string | null> = {
   restaurant: 'Restaurant',
   cafe: 'Cafe',

@@ -39,6 +39,11 @@ async function renderPlaceWithServerSettings(settings) {
 
 const getGradeCard = () => within(screen.getByTestId('grade-card'));
 
+test('the header names the category of a pub, hotel or shop', async () => {
+  await renderPlace({ ...mid, category: 'other' });
+  expect(screen.getByText(/^Food business · /)).toBeOnTheScreen();
+});
+
 describe('the grade', () => {
   test('it is marked on the scale of its area', async () => {
     await renderPlace(mid);

@@ -23,7 +23,7 @@ export function PlaceHeader({ place }: { place: PlaceSummary }) {
       </Typography>
       <Typography variant="small" color="textMuted" selectable>
         {joinParts([
-          CATEGORY_LABELS[place.category],
+          CATEGORY_LABELS[place.category] ?? 'Food business',
           preventPostcodeBreaks(place.address) || place.areaName,
           !place.streetAddress && 'Street address not published',
         ])}
