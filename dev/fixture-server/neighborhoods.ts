@@ -27,7 +27,7 @@ function createNeighborhood(
 }
 
 /** The counts are fictional. Only West Village and the Loop contain fixture places. */
-export const FIXTURE_NEIGHBORHOODS = [
+const FIXTURE_NEIGHBORHOODS = [
   createNeighborhood(NEW_YORK, 'Chelsea', 0.02, [170, 20, 10, 12]),
   createNeighborhood(NEW_YORK, "Hell's Kitchen", 0.04, [3, 0, 0, 1]),
   createNeighborhood(NEW_YORK, 'West Village', 0, [270, 24, 6, 15]),

@@ -3,9 +3,9 @@ import { RADIANS_PER_DEGREE } from '../../utils/geo';
 import { wrapDegrees } from './heading';
 import { SCAN_RANGE_METERS } from './targets';
 
-export const MAX_LABEL_COUNT = 15;
+const MAX_LABEL_COUNT = 15;
 /** A label that is showing stays until it is this far outside the field of view. */
-export const EDGE_HYSTERESIS_DEGREES = 2;
+const EDGE_HYSTERESIS_DEGREES = 2;
 /** The space under each label, which holds its pointer. */
 export const LABEL_GAP = 8;
 export const LABEL_SIDE_MARGIN = 8;
