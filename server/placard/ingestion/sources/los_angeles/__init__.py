@@ -100,8 +100,7 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
             rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
             continue
         visits_by_permit[permit_id].append(visit)
-    # PostgreSQL indexes the many violations faster when their keys arrive in order.
-    for permit_id, visits in sorted(visits_by_permit.items()):
+    for permit_id, visits in visits_by_permit.items():
         visits.sort(key=_get_visit_order, reverse=True)
         place = _create_place(permit_id, visits, violations, points, report)
         if place and place.name:
