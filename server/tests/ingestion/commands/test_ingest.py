@@ -1,10 +1,12 @@
 import shutil
 
 import pytest
+from sqlalchemy import text
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.ingestion.sources import SOURCES
-from tests.support.database import fetch_places
+from placard.places.models import MapPoint
+from tests.support.database import fetch_places, fetch_rows
 
 
 def test_parent_directory_loads_every_area(engine, run_placard, feed_directory):
@@ -73,3 +75,14 @@ def test_invalid_setting_is_named(run_placard, monkeypatch, name, value):
 
     assert result.exit_code == 1
     assert result.stderr.startswith(f"Error: {name} is invalid")
+
+
+def test_first_load_analyzes_derived_tables(engine, start_placard, feed_directory):
+    with engine.begin() as connection:
+        connection.execute(text("ANALYZE places, map_points"))
+
+    start_placard("ingest", "nyc", "--input-directory", feed_directory).wait()
+
+    with engine.connect() as connection:
+        query = text("SELECT reltuples FROM pg_class WHERE oid = 'map_points'::regclass")
+        assert connection.scalar(query) == len(fetch_rows(engine, MapPoint))
