@@ -24,7 +24,7 @@ const processes: DevelopmentProcess[] = [
     url: apiUrl,
     missingPrerequisite: existsSync(path.join(serverDirectory, '.venv'))
       ? null
-      : 'server/.venv is missing; run `poetry --directory server install`',
+      : 'server/.venv is missing; run `poetry --directory server install --compile`',
     options: {
       name: 'api',
       // Listening on every interface lets a phone on the same network connect.
