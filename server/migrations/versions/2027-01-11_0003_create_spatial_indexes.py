@@ -7,17 +7,25 @@ revision = "0003"
 down_revision = "0002"
 
 
-def upgrade() -> None:
-    is_listed = sa.text("NOT is_food_shop")
+def _create_geography_index(name: str, predicate: sa.TextClause) -> None:
     op.create_index(
-        "ix_places_geography",
+        name,
         "places",
         [sa.text("geography(location)")],
         postgresql_using="gist",
-        postgresql_where=is_listed,
+        postgresql_where=predicate,
     )
     # These statistics are a third of the time of ANALYZE, and generic plans do not use them.
-    op.execute("ALTER INDEX ix_places_geography ALTER COLUMN 1 SET STATISTICS 0")
+    op.execute(f"ALTER INDEX {name} ALTER COLUMN 1 SET STATISTICS 0")
+
+
+def upgrade() -> None:
+    is_listed = sa.text("NOT is_food_shop")
+    _create_geography_index("ix_places_geography", is_listed)
+    _create_geography_index(
+        "ix_places_geography_mid_or_cooked",
+        sa.text("NOT is_food_shop AND verdict IN ('mid', 'cooked')"),
+    )
     op.create_index("ix_places_lat_lng", "places", ["lat", "lng"], postgresql_where=is_listed)
     op.create_table(
         "map_points",
@@ -43,4 +51,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("map_points")
     op.drop_index("ix_places_lat_lng", "places")
+    op.drop_index("ix_places_geography_mid_or_cooked", "places")
     op.drop_index("ix_places_geography", "places")

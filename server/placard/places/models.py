@@ -1,18 +1,30 @@
 """The spatial indexes behind the map and the nearby list."""
 
-from sqlalchemy import Index, SmallInteger, func
+from sqlalchemy import Index, SmallInteger, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from placard.enums import Verdict
 from placard.models import Base, Place
 
 PLACE_GEOGRAPHY = func.geography(Place.location)
+MID_AND_COOKED = (Verdict.MID, Verdict.COOKED)
+# Literals, because a generic plan cannot match bound parameters to the predicate of an index.
+IS_MID_OR_COOKED = Place.verdict.in_(
+    [literal_column(f"'{verdict.value}'") for verdict in MID_AND_COOKED]
+)
 
 Index(
     "ix_places_geography",
     PLACE_GEOGRAPHY,
     postgresql_using="gist",
     postgresql_where=~Place.is_food_shop,
+)
+# About a tenth of the places have these verdicts, so their filters skip most of the full index.
+Index(
+    "ix_places_geography_mid_or_cooked",
+    PLACE_GEOGRAPHY,
+    postgresql_using="gist",
+    postgresql_where=~Place.is_food_shop & IS_MID_OR_COOKED,
 )
 Index("ix_places_lat_lng", Place.lat, Place.lng, postgresql_where=~Place.is_food_shop)
 

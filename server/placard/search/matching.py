@@ -20,6 +20,7 @@ from placard.search.query import (
     parse_query,
 )
 from placard.search.spelling import fetch_spellings
+from placard.search.words import HEAD_LENGTH
 
 
 class MatchRule(NamedTuple):
@@ -33,15 +34,20 @@ class MatchRule(NamedTuple):
 
 def _create_rule(name_condition: str, word_condition: str) -> MatchRule:
     matches = text(f"""
-        SELECT place_id FROM search_entries
-        WHERE name IN (SELECT name FROM search_names WHERE {name_condition})
+        SELECT place_id FROM search_names JOIN search_entries USING (name) WHERE {name_condition}
         UNION ALL
         SELECT place_id FROM search_entries WHERE {word_condition}
     """)
+    # Computing the columns of `search_names` is cheaper than a second index lookup.
     is_match = text(f"""(
         SELECT bool_or(({name_condition}) OR ({word_condition}))
-        FROM search_entries JOIN search_names USING (name)
-        WHERE place_id = places.id AND key = replace(name, ' ', '')
+        FROM search_entries,
+            LATERAL (SELECT replace(name, ' ', '') AS key) AS keys,
+            LATERAL (
+                SELECT length(key) AS key_length, reverse(key) AS reversed_key,
+                       left(key, {HEAD_LENGTH}) AS key_head
+            ) AS key_parts
+        WHERE place_id = places.id
     )""")
     return MatchRule(matches.columns(column("place_id")).subquery(), is_match)
 

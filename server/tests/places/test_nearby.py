@@ -79,6 +79,17 @@ def test_filters_by_verdict_before_the_limit(client, engine):
     assert fetch_nearby_ids(client, verdict=["mid", "cooked"], limit=2) == ["fsa-2", "fsa-4"]
 
 
+@pytest.mark.parametrize(
+    ("verdicts", "expected_ids"),
+    [(["cooked"], ["fsa-1"]), (["mid"], ["fsa-3"]), (["clean", "cooked"], ["fsa-1", "fsa-5"])],
+)
+def test_lists_exactly_the_requested_verdicts(client, engine, verdicts, expected_ids):
+    records = [create_offset_record(g, north=10 * int(g), source_grade=g) for g in "135"]
+    load_places(engine, "gb-london", records)
+
+    assert fetch_nearby_ids(client, verdict=verdicts) == expected_ids
+
+
 @pytest.mark.usefixtures("each_name_strategy")
 @pytest.mark.parametrize("query", ["marlow", "deli", "marlowdeli", "marlow alder", "marlwo deli"])
 def test_query_lists_the_branches_nearest_first(client, engine, query):
@@ -90,6 +101,15 @@ def test_query_lists_the_branches_nearest_first(client, engine, query):
     load_places(engine, "gb-london", records)
 
     assert fetch_nearby_ids(client, q=query) == ["fsa-near", "fsa-far"]
+
+
+@pytest.mark.usefixtures("each_name_strategy")
+def test_query_finds_a_match_beyond_many_other_places(client, engine):
+    others = [create_offset_record(str(i), north=10 * i, name="Paper Moon") for i in range(10)]
+    match = create_offset_record("match", north=500, name="Marlow Deli")
+    load_places(engine, "gb-london", [*others, match])
+
+    assert fetch_nearby_ids(client, q="marlow") == ["fsa-match"]
 
 
 def test_pages_through_a_shared_point_without_gaps_or_repeats(client, engine):
