@@ -2,7 +2,6 @@
 
 import html
 import re
-from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date
 from pathlib import Path
@@ -18,12 +17,12 @@ from placard.ingestion.readers.values import (
     format_locality,
     parse_coordinates,
     parse_date,
-    parse_key,
     parse_required_text,
     parse_score,
     parse_zip_code,
     select_alternative_names,
 )
+from placard.ingestion.readers.visit_rows import group_visit_rows
 from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord
 from placard.ingestion.sources.business_types import BusinessType, infer_type_from_name
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source
@@ -67,17 +66,10 @@ def download_files(client: httpx.Client, directory: Path) -> None:
 
 def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     rejected_rows = RejectedRows(INSPECTIONS_FILE_NAME, report)
-    visits_by_facility_id: defaultdict[str, set[Visit]] = defaultdict(set)
-    for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
-        try:
-            facility_id = parse_key(row[0])
-            visit = _parse_visit(row)
-        except ValueError as error:
-            rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
-            continue
-        visits_by_facility_id[facility_id].add(visit)
+    rows = read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows)
+    visits_by_facility_id = group_visit_rows(rows, _parse_visit, rejected_rows)
     for facility_id, visits in visits_by_facility_id.items():
-        if place := _create_place(facility_id, sorted(visits, reverse=True)):
+        if place := _create_place(facility_id, sorted(set(visits), reverse=True)):
             yield rejected_rows.withhold_uncertain_grade(place)
 
 

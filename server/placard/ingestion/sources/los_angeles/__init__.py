@@ -1,6 +1,5 @@
 """Los Angeles County: one row per inspection, keyed by permit, joined to two further files."""
 
-from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from datetime import date
 from functools import lru_cache
@@ -17,12 +16,12 @@ from placard.ingestion.readers.values import (
     format_locality,
     parse_coordinates,
     parse_date,
-    parse_key,
     parse_score,
     parse_zip_code,
     select_alternative_names,
 )
 from placard.ingestion.readers.violation_rows import sort_violations
+from placard.ingestion.readers.visit_rows import group_visit_rows
 from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord, ViolationRecord
 from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source, look_up_value
@@ -91,15 +90,8 @@ def parse_places(directory: Path, report: ParseReport) -> Iterator[PlaceRecord]:
     points = _read_facility_points(directory / INVENTORY_FILE_NAME)
     violations = read_violations(directory / VIOLATIONS_FILE_NAME, report)
     rejected_rows = RejectedRows(INSPECTIONS_FILE_NAME, report)
-    visits_by_permit: defaultdict[str, list[Visit]] = defaultdict(list)
-    for row in read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows):
-        try:
-            permit_id = parse_key(row[0])
-            visit = _parse_visit(row)
-        except ValueError as error:
-            rejected_rows.add_row(str(error), key=row[0], date_text=row[1])
-            continue
-        visits_by_permit[permit_id].append(visit)
+    rows = read_csv_file(directory / INSPECTIONS_FILE_NAME, LAYOUT, rejected_rows)
+    visits_by_permit = group_visit_rows(rows, _parse_visit, rejected_rows)
     for permit_id, visits in visits_by_permit.items():
         visits.sort(key=_get_visit_order, reverse=True)
         place = _create_place(permit_id, visits, violations, points, report)
