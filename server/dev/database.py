@@ -37,9 +37,14 @@ class DatabaseServer:
     def drop_database(self) -> None:
         self._execute_on_database(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
 
-    def _execute_on_database(self, template: sql.SQL) -> None:
+    def replace_with_copy(self, source_name: str) -> None:
+        """Copy the database `source_name`, which must have no other connections."""
+        self.drop_database()
+        self._execute_on_database(sql.SQL("CREATE DATABASE {} TEMPLATE {}"), source_name)
+
+    def _execute_on_database(self, template: sql.SQL, *other_names: str) -> None:
         with self._engine.connect() as connection:
-            statement = template.format(sql.Identifier(self._database_name))
+            statement = template.format(*map(sql.Identifier, (self._database_name, *other_names)))
             connection.exec_driver_sql(statement.as_string())
 
 
