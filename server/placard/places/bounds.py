@@ -4,16 +4,15 @@ from collections.abc import Sequence
 from itertools import groupby
 from operator import itemgetter
 
-from sqlalchemy import Double, Integer, Text, any_, bindparam, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Double, Integer, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.driver import DriverStatement, format_array
 from placard.enums import Verdict
 from placard.geometry import BoundingBox
 from placard.models import Place
 from placard.places.map_points import MAX_LEVEL, MIN_LEVEL
-from placard.places.schemas import PlaceList
-from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
+from placard.places.summaries import IS_LISTED, SELECT_SUMMARIES, SummaryPage, get_summary_fields
 
 MAX_PLACE_COUNT = 300
 # The surplus shows that the view is truncated, and replaces shared points too large to fit.
@@ -49,29 +48,29 @@ CANDIDATE_POINTS = (
     .subquery("points")
 )
 
-SELECT_CANDIDATES = (
+SELECT_CANDIDATES = DriverStatement(
     SELECT_SUMMARIES.join(
         CANDIDATE_POINTS,
         (Place.lat == CANDIDATE_POINTS.c.lat) & (Place.lng == CANDIDATE_POINTS.c.lng),
     )
-    .where(~Place.is_food_shop, Place.verdict == any_(bindparam("verdicts", type_=ARRAY(Text))))
+    .where(IS_LISTED)
     .order_by(CANDIDATE_POINTS.c.rank, Place.id)
 )
 
 
 async def list_places_in_bounds(
     connection: AsyncConnection, bbox: BoundingBox, verdicts: Sequence[Verdict]
-) -> PlaceList:
+) -> SummaryPage:
     """Return the matching places, or an evenly spread sample where there are too many.
 
     The places at one position are returned together or not at all, so that its pin shows the
     right count and the worst verdict.
     """
-    parameters = bbox._asdict() | {"verdicts": [verdict.value for verdict in verdicts or Verdict]}
-    rows = (await connection.execute(SELECT_CANDIDATES, parameters)).all()
+    parameters = bbox._asdict() | {"verdicts": format_array(verdicts or list(Verdict))}
+    rows = await SELECT_CANDIDATES.fetch_rows(connection, parameters)
     places: list[dict[str, object]] = []
     for _, group in groupby(map(get_summary_fields, rows), key=itemgetter("lat", "lng")):
         point_places = list(group)
         if len(places) + len(point_places) <= MAX_PLACE_COUNT:
             places += point_places
-    return PlaceList.model_validate({"places": places, "truncated": len(places) < len(rows)})
+    return SummaryPage(places, truncated=len(places) < len(rows))

@@ -18,7 +18,7 @@ from placard.models import Base, Place
 from placard.parameters import replace_nul_characters
 from placard.places.notes import create_notes, create_source_note
 from placard.places.schemas import Badge, ComponentScore, Inspection, PlaceDetail, Violation
-from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
+from placard.places.summaries import SELECT_SUMMARIES, SUMMARY_COLUMN_COUNT, get_summary_fields
 
 
 def _aggregate_rows(model: type[models.Inspection | models.Violation]) -> Label[Any]:
@@ -100,7 +100,7 @@ async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceD
     url_template = publisher.record_url_template
     fields = {
         **row._asdict(),
-        **get_summary_fields(row),
+        **get_summary_fields(row[:SUMMARY_COLUMN_COUNT]),
         "score_label": _format_score(grading, row.source_score),
         "scale_step_index": assessment.scale_step_index,
         "component_scores": _create_component_scores(row.component_scores),

@@ -7,9 +7,11 @@ from typing import Any, NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.areas.informal_names import get_informal_names
+from placard.search.cells import format_position_terms
 from placard.search.words import (
     MAX_NAMES_PER_PLACE,
     UNINDEXED_ADDRESS_WORDS,
+    format_key_terms,
     get_address_term,
     get_canonical_words,
     list_name_terms,
@@ -23,7 +25,7 @@ FOOD_SHOP_PRIORITY = 1
 ALTERNATIVE_NAME_PRIORITY = 2
 
 PLACE_COLUMNS = """
-    places.id, places.area_id, places.name, alternative_names, is_food_shop,
+    places.id, places.area_id, places.name, alternative_names, is_food_shop, lat, lng,
     street_address, locality, postcode, neighborhoods.name
 """
 
@@ -43,7 +45,7 @@ class Entry(NamedTuple):
 
 def generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
     """Yield one entry per distinct name of `place`, a row of `PLACE_COLUMNS`."""
-    place_id, area_id, displayed_name, alternative_names, is_food_shop, *address = place
+    place_id, area_id, displayed_name, alternative_names, is_food_shop, lat, lng, *address = place
     address_parts, address_terms = _parse_address(area_id, *address)
     address_words = address_parts.replace(",", " ")
     priority = shop_priority = FOOD_SHOP_PRIORITY if is_food_shop else 0
@@ -53,6 +55,9 @@ def generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
         name_words = " ".join(canonical_words)
         words = name_words + address_words
         terms = " ".join([*list_name_terms(canonical_words), address_terms])
+        if lat is not None and not is_food_shop:
+            # Only a nearby search looks these up.
+            terms += f" {format_key_terms(name)} {format_position_terms(lat, lng)}"
         yield Entry(place_id, name, priority, area_id, name_words, words, terms, address_parts)
         priority = shop_priority + ALTERNATIVE_NAME_PRIORITY
 

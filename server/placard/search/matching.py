@@ -1,11 +1,12 @@
 """Which places match a query, without ranking, for a caller that has its own order."""
 
-from collections.abc import Mapping, Sequence
-from typing import NamedTuple
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 
-from sqlalchemy import Subquery, TextClause, column, select, text
+from sqlalchemy import bindparam, column, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.driver import DriverStatement
 from placard.search.conditions import (
     HAS_ALL_WORDS,
     HAS_ALL_WORDS_IN_NAME,
@@ -13,81 +14,74 @@ from placard.search.conditions import (
     IS_NAME_PREFIX,
     IS_SIMILAR_NAME,
 )
+from placard.search.models import SearchName
 from placard.search.query import (
+    build_key_parameters,
     build_name_parameters,
     build_word_parameters,
     get_typed_spellings,
+    list_equivalent_keys,
     parse_query,
 )
 from placard.search.spelling import fetch_spellings
-from placard.search.words import HEAD_LENGTH
-
-
-class MatchRule(NamedTuple):
-    """Two equivalent forms of one rule."""
-
-    matches: Subquery
-    """The `place_id` of every match, possibly repeated, found through the search index."""
-    is_match: TextClause
-    """A test of the current row of `places`, whose cost does not depend on the match count."""
-
-
-def _create_rule(name_condition: str, word_condition: str) -> MatchRule:
-    matches = text(f"""
-        SELECT place_id FROM search_names JOIN search_entries USING (name) WHERE {name_condition}
-        UNION ALL
-        SELECT place_id FROM search_entries WHERE {word_condition}
-    """)
-    # Computing the columns of `search_names` is cheaper than a second index lookup.
-    is_match = text(f"""(
-        SELECT bool_or(({name_condition}) OR ({word_condition}))
-        FROM search_entries,
-            LATERAL (SELECT replace(name, ' ', '') AS key) AS keys,
-            LATERAL (
-                SELECT length(key) AS key_length, reverse(key) AS reversed_key,
-                       left(key, {HEAD_LENGTH}) AS key_head
-            ) AS key_parts
-        WHERE place_id = places.id
-    )""")
-    return MatchRule(matches.columns(column("place_id")).subquery(), is_match)
-
 
 # Not EXISTS, for which a generic plan scans the table in the hope of an early row.
 IS_QUERY_A_NAME = f"(SELECT count(*) > 0 FROM search_names WHERE {IS_EQUIVALENT_NAME})"
-LITERAL_RULE = _create_rule(
-    f"({IS_NAME_PREFIX}) OR {IS_EQUIVALENT_NAME}",
-    f"{HAS_ALL_WORDS} AND ({HAS_ALL_WORDS_IN_NAME} OR NOT {IS_QUERY_A_NAME})",
+IS_NAME_MATCH = f"(({IS_NAME_PREFIX}) OR key = ANY(:accepted_keys))"
+IS_WORD_MATCH = f"{HAS_ALL_WORDS} AND ({HAS_ALL_WORDS_IN_NAME} OR NOT {IS_QUERY_A_NAME})"
+
+# Both subqueries can repeat a place.
+ALL_MATCHES = (
+    text(f"""
+        SELECT place_id FROM search_names JOIN search_entries USING (name) WHERE {IS_NAME_MATCH}
+        UNION ALL
+        SELECT place_id FROM search_entries WHERE {IS_WORD_MATCH}
+    """)
+    .columns(column("place_id"))
+    .subquery()
 )
-MISSPELLING_RULE = _create_rule(IS_SIMILAR_NAME, HAS_ALL_WORDS)
+# The `cells` parameter is a result of `placard.search.cells.format_cover_query`.
+MATCHES_IN_CELLS = (
+    text(f"""
+        SELECT place_id FROM search_entries, LATERAL (SELECT replace(name, ' ', '') AS key) AS keys
+        WHERE terms @@ :cells AND terms @@ :key_terms AND {IS_NAME_MATCH}
+        UNION ALL
+        SELECT place_id FROM search_entries WHERE terms @@ :cells AND {IS_WORD_MATCH}
+    """)
+    .columns(column("place_id"))
+    .subquery()
+)
+SELECT_FIRST_MATCHES = DriverStatement(select(ALL_MATCHES).limit(bindparam("limit")))
+SELECT_SIMILAR_KEYS = DriverStatement(select(SearchName.key).where(text(IS_SIMILAR_NAME)))
 
 
 class Matches(NamedTuple):
-    rule: MatchRule
-    parameters: Mapping[str, object]
-    """The values for the bound parameters of `rule`."""
+    parameters: dict[str, Any]
+    """The values for the bound parameters of `MATCHES_IN_CELLS`, except `cells`."""
     first_ids: Sequence[str]
 
 
-async def _apply_rule(
-    connection: AsyncConnection, rule: MatchRule, parameters: Mapping[str, object], limit: int
-) -> Matches:
-    ids = await connection.scalars(select(rule.matches).limit(limit), parameters)
-    return Matches(rule, parameters, ids.all())
-
-
 async def find_matches(connection: AsyncConnection, query: str, limit: int) -> Matches:
-    """Return the rule that applies to `query`, and up to `limit` of the place IDs that it finds.
+    """Return the parameters that match `query`, and up to `limit` of the place IDs that they find.
 
     The caller's order would put a weak match next door ahead of a good one. So misspellings
     match only if nothing else does, and addresses only if `query` is not a name.
     """
     words = parse_query(query)
     if not words:
-        return Matches(LITERAL_RULE, {}, [])
-    parameters = build_name_parameters(query, words)
-    parameters |= build_word_parameters(words, get_typed_spellings(words))
-    matches = await _apply_rule(connection, LITERAL_RULE, parameters, limit)
-    if matches.first_ids:
-        return matches
-    parameters |= build_word_parameters(words, await fetch_spellings(connection, words))
-    return await _apply_rule(connection, MISSPELLING_RULE, parameters, limit)
+        return Matches({}, [])
+    parameters = {
+        "limit": limit,
+        **build_name_parameters(query, words),
+        **build_key_parameters(list_equivalent_keys(query, words), prefix="".join(words)),
+        **build_word_parameters(words, get_typed_spellings(words)),
+    }
+    rows = await SELECT_FIRST_MATCHES.fetch_rows(connection, parameters)
+    if not rows:
+        similar_keys = [
+            key for (key,) in await SELECT_SIMILAR_KEYS.fetch_rows(connection, parameters)
+        ]
+        parameters |= build_key_parameters(similar_keys, prefix="".join(words))
+        parameters |= build_word_parameters(words, await fetch_spellings(connection, words))
+        rows = await SELECT_FIRST_MATCHES.fetch_rows(connection, parameters)
+    return Matches(parameters, [place_id for (place_id,) in rows])

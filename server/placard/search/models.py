@@ -26,7 +26,7 @@ class SearchEntry(Base):
     words: Mapped[str] = mapped_column(TSVECTOR)
     """The words of the name and the address."""
     terms: Mapped[str] = mapped_column(TSVECTOR)
-    """The indexed prefixes of `words`."""
+    """The indexed prefixes of `words` and of the key, and the grid cells of the place."""
     address_parts: Mapped[str]
     """What is typed after a name to select a branch: ",12 high st,high st,e1 6an,"."""
 

@@ -1,14 +1,16 @@
 """The conversion of a typed query into the parameters of the search statements."""
 
-from collections.abc import Callable, Collection, Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from typing import Any, NamedTuple
 
+from placard.driver import format_array
 from placard.search.words import (
     HEAD_LENGTH,
     TERM_LENGTH,
     UNINDEXED_ADDRESS_WORDS,
     get_address_term,
     get_canonical_words,
+    get_key_term,
     get_name_term,
     normalize_search_text,
 )
@@ -44,13 +46,26 @@ def split_in_half(text: str) -> tuple[str, str]:
     return text[:middle], text[middle:][::-1]
 
 
+def list_equivalent_keys(query: str, words: Sequence[str]) -> list[str]:
+    """Return the keys that differ from the query's by "The" or by reversed word order."""
+    bare_key = " ".join(words).removeprefix("the ").removesuffix(" the").replace(" ", "")
+    reversed_key = normalize_search_text(" ".join(reversed(query.split()))).replace(" ", "")
+    return [bare_key, f"the{bare_key}", f"{bare_key}the", reversed_key]
+
+
+def build_key_parameters(accepted_keys: Sequence[str], prefix: str) -> dict[str, str]:
+    """Return the parameters that match the keys in `accepted_keys` or starting with `prefix`."""
+    terms = {get_key_term(key) for key in (prefix, *accepted_keys) if key}
+    if len(prefix) < HEAD_LENGTH:
+        terms.add(f"{get_key_term(prefix)}:*")
+    return {"accepted_keys": format_array(accepted_keys), "key_terms": "|".join(terms)}
+
+
 def build_name_parameters(query: str, words: Sequence[str]) -> dict[str, Any]:
     """Return the parameters that match `query`, parsed as `words`, against whole names."""
     key = "".join(words)
     name = " ".join(words)
-    bare_key = name.removeprefix("the ").removesuffix(" the").replace(" ", "")
-    reversed_key = normalize_search_text(" ".join(reversed(query.split()))).replace(" ", "")
-    equivalent_keys = [bare_key, f"the{bare_key}", f"{bare_key}the", reversed_key]
+    equivalent_keys = list_equivalent_keys(query, words)
     first_half, reversed_second_half = split_in_half(key)
     fragments = {
         "first_half": first_half,
@@ -62,8 +77,8 @@ def build_name_parameters(query: str, words: Sequence[str]) -> dict[str, Any]:
         "name": name,
         "key": key,
         "length": len(key),
-        "equivalent_keys": _format_array(equivalent_keys),
-        "similar_keys": _format_array(equivalent_keys + list_transpositions(key)),
+        "equivalent_keys": format_array(equivalent_keys),
+        "similar_keys": format_array(equivalent_keys + list_transpositions(key)),
         # NULL selects no name: nearly every short name is one edit from two characters.
         **(fragments if len(key) > HEAD_LENGTH else dict.fromkeys(fragments)),
     }
@@ -103,20 +118,15 @@ def build_word_parameters(
         "name_terms": any_name_term,
         "all_words": "&".join([f"({query})" for query in word_queries]) or None,
         "any_word": "|".join(word_queries) or None,
-        "typed_words": _format_array(spellings_by_word),
-        "spelled_words": _format_array(spelled_words),
+        "typed_words": format_array(spellings_by_word),
+        "spelled_words": format_array(spelled_words),
         # Each way to read the query as a name and then an address.
-        "leading_names": _format_array([" ".join(words[:index]) for index in indexes]),
-        "trailing_parts": _format_array([f",{tail}," for tail in tails]),
+        "leading_names": format_array([" ".join(words[:index]) for index in indexes]),
+        "trailing_parts": format_array([f",{tail}," for tail in tails]),
     }
 
 
-# Normalized text contains no character that the tsquery syntax or a quoted element interprets.
-def _format_array(values: Collection[str]) -> str:
-    """Return a PostgreSQL array literal, in a fraction of the time that psycopg takes."""
-    return '{"' + '","'.join(values) + '"}' if values else "{}"
-
-
+# Normalized text contains no character that the tsquery syntax interprets.
 def _format_words(spelling: Spelling) -> str:
     return "&".join(spelling.words) + (":*" if spelling.is_prefix else "")
 

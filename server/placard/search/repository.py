@@ -6,10 +6,9 @@ from typing import Any
 from sqlalchemy import column, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.driver import DriverRow, DriverStatement
 from placard.models import Place
-from placard.places.schemas import PlaceList
-from placard.places.summaries import SELECT_SUMMARIES, get_summary_fields
-from placard.search.driver import DriverStatement
+from placard.places.summaries import SELECT_SUMMARIES, SummaryPage, get_summary_fields
 from placard.search.query import (
     build_name_parameters,
     build_word_parameters,
@@ -28,11 +27,11 @@ SELECT_RANKED_SUMMARIES = DriverStatement(
 
 async def search_places(
     connection: AsyncConnection, query: str, area_id: str | None, limit: int, offset: int
-) -> PlaceList:
+) -> SummaryPage:
     """Return one page of the places that match `query`, best first."""
     words = parse_query(query)
     if not words:
-        return PlaceList(places=[], truncated=False)
+        return SummaryPage([], truncated=False)
     parameters = {
         "area_id": area_id,
         **build_name_parameters(query, words),
@@ -44,12 +43,12 @@ async def search_places(
         parameters |= build_word_parameters(words, await fetch_spellings(connection, words))
         rows = await _fetch_rows(connection, parameters, limit + 1, offset)
     places = [get_summary_fields(row) for row in rows[:limit]]
-    return PlaceList.model_validate({"places": places, "truncated": len(rows) > limit})
+    return SummaryPage(places, truncated=len(rows) > limit)
 
 
 async def _fetch_rows(
     connection: AsyncConnection, parameters: Mapping[str, Any], row_count: int, offset: int
-) -> list[tuple[Any, ...]]:
+) -> list[DriverRow]:
     place_limit = offset + row_count
     limits = {
         "offset": offset,

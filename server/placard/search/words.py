@@ -47,6 +47,26 @@ def list_name_terms(words: Sequence[str]) -> list[str]:
     return [word[:TERM_LENGTH] for word in words] + long_terms
 
 
+def get_key_term(prefix: str) -> str:
+    """Return the most selective term of every key that starts with `prefix`."""
+    # Marked, because a short word of a query must not select all names that start with it.
+    return f"^{prefix}" if len(prefix) < TERM_LENGTH else get_name_term(prefix)
+
+
+def format_key_terms(name: str) -> str:
+    """Return the terms of the normalized `name` as a key, with and without a leading "the"."""
+    terms = _format_head_terms(name.replace(" ", "")[:LONG_TERM_LENGTH])
+    if name.startswith("the "):
+        terms += " " + _format_head_terms(name.replace(" ", "")[3 : 3 + LONG_TERM_LENGTH])
+    return terms
+
+
+@lru_cache(maxsize=16_384)
+def _format_head_terms(head: str) -> str:
+    lengths = (*range(HEAD_LENGTH, TERM_LENGTH + 1), LONG_TERM_LENGTH)
+    return " ".join([get_key_term(head[:length]) for length in lengths]) if head else ""
+
+
 def get_address_term(word: str) -> str:
     return "@" + word[:TERM_LENGTH]
 

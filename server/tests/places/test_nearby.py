@@ -9,12 +9,10 @@ METERS_PER_LATITUDE_DEGREE = 111_195
 METERS_PER_LONGITUDE_DEGREE = 69_221
 
 
-@pytest.fixture(params=["rare name", "common name", "common name beyond the scan limit"])
+@pytest.fixture(params=["rare name", "common name"])
 def each_name_strategy(request, monkeypatch):
-    if request.param != "rare name":
+    if request.param == "common name":
         monkeypatch.setattr(nearby, "MAX_RARE_MATCH_COUNT", 0)
-    if request.param == "common name beyond the scan limit":
-        monkeypatch.setattr(nearby, "MAX_SCANNED_PLACE_COUNT", 1)
 
 
 def create_offset_record(record_id, *, north=0, east=0, **overrides):
@@ -110,6 +108,43 @@ def test_query_finds_a_match_beyond_many_other_places(client, engine):
     load_places(engine, "gb-london", [*others, match])
 
     assert fetch_nearby_ids(client, q="marlow") == ["fsa-match"]
+
+
+@pytest.mark.usefixtures("each_name_strategy")
+@pytest.mark.parametrize("query", ["m.", "ma", "mar", "marl", "marlo", "th", "them", "themarlowd"])
+def test_query_matches_a_prefix_with_or_without_the_article(client, engine, query):
+    records = [
+        create_offset_record("match", north=100, name="The Marlow Deli"),
+        create_offset_record("other", name="Paper Moon"),
+    ]
+    load_places(engine, "gb-london", records)
+
+    assert fetch_nearby_ids(client, q=query) == ["fsa-match"]
+
+
+@pytest.mark.usefixtures("each_name_strategy")
+def test_query_pages_outward_to_the_radius(client, engine):
+    offsets = [(90, 0), (0, -700), (-2500, 0), (0, 9000), (15_000, 0)]
+    records = [
+        create_offset_record(str(index), north=north, east=east, name="Marlow Deli")
+        for index, (north, east) in enumerate(offsets)
+    ]
+    load_places(engine, "gb-london", records)
+
+    pages = [
+        fetch_nearby_ids(client, q="marlow", radius=10_000, limit=2, offset=offset)
+        for offset in (0, 2, 4)
+    ]
+
+    assert pages == [["fsa-0", "fsa-1"], ["fsa-2", "fsa-3"], []]
+
+
+@pytest.mark.usefixtures("each_name_strategy")
+def test_query_finds_a_moved_place_at_its_new_position(client, engine):
+    load_places(engine, "gb-london", [create_offset_record("1", north=9000, name="Marlow Deli")])
+    load_places(engine, "gb-london", [create_offset_record("1", north=50, name="Marlow Deli")])
+
+    assert fetch_nearby_ids(client, q="marlow", radius=100) == ["fsa-1"]
 
 
 def test_pages_through_a_shared_point_without_gaps_or_repeats(client, engine):

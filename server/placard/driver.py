@@ -1,16 +1,26 @@
-"""Execution of a statement directly on psycopg, for the search that runs on every keystroke.
+"""Execution of a statement directly on psycopg, for the lists that follow each keystroke or pan.
 
 SQLAlchemy's execution layer and psycopg's translation of named parameters together take about
 as long as PostgreSQL does to answer a search.
 """
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from typing import Any, cast
 
 import psycopg
 from sqlalchemy import Select
 from sqlalchemy.dialects.postgresql.psycopg import dialect
 from sqlalchemy.ext.asyncio import AsyncConnection
+
+DriverRow = tuple[Any, ...]
+
+
+def format_array(values: Collection[str]) -> str:
+    """Return an array literal, in a fraction of the time that psycopg takes.
+
+    No element of `values` may contain a double quote or a backslash.
+    """
+    return '{"' + '","'.join(values) + '"}' if values else "{}"
 
 
 class DriverStatement:
@@ -22,12 +32,13 @@ class DriverStatement:
 
     async def fetch_rows(
         self, connection: AsyncConnection, parameters: Mapping[str, Any]
-    ) -> list[tuple[Any, ...]]:
+    ) -> list[DriverRow]:
         pooled = await connection.get_raw_connection()
-        driver = cast(psycopg.AsyncConnection[tuple[Any, ...]], pooled.driver_connection)
+        driver = cast(psycopg.AsyncConnection[DriverRow], pooled.driver_connection)
         values = [parameters[name] for name in self._parameter_names]
         try:
-            cursor = await psycopg.AsyncRawCursor(driver).execute(self._sql, values, prepare=True)
+            cursor = psycopg.AsyncRawCursor(driver)
+            await cursor.execute(self._sql, values, prepare=True, binary=True)
             return await cursor.fetchall()
         except BaseException:
             # As SQLAlchemy does, keep a broken or interrupted connection out of the pool.
