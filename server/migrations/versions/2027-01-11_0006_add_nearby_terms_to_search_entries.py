@@ -19,7 +19,7 @@ def upgrade() -> None:
             WHERE head <> ''
             UNION ALL
             SELECT format('#%s/%s/%s', level, floor(lat * density)::int, floor(lng * density)::int)
-            FROM (VALUES (0, 256), (1, 32), (2, 4)) AS grids (level, density)
+            FROM (VALUES (0, 256), (1, 64), (2, 16), (3, 4)) AS grids (level, density)
         ))
         FROM places
         WHERE places.id = place_id AND lat IS NOT NULL AND NOT is_food_shop

@@ -24,21 +24,23 @@ MAX_POINT_WEIGHT = 8
 # and not on the size of the view.
 CANDIDATE_POINTS = (
     text(f"""
-        WITH RECURSIVE visible AS NOT MATERIALIZED (
-            SELECT lat, lng, level, priority, least(place_count, {MAX_POINT_WEIGHT}) AS weight
-            FROM map_points
-            WHERE verdict = ANY(:verdicts)
-                AND lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east
-        ), levels (level, total_weight) AS (
-            SELECT {MIN_LEVEL - 1}, 0::bigint
+        WITH RECURSIVE levels (level, total_weight, points) AS (
+            SELECT {MIN_LEVEL - 1}, 0::bigint, NULL::record[]
             UNION ALL
-            SELECT level + 1, total_weight
-                + (SELECT coalesce(sum(weight), 0) FROM visible WHERE level = levels.level + 1)
-            FROM levels WHERE total_weight < {CANDIDATE_PLACE_COUNT} AND level < {MAX_LEVEL}
+            SELECT levels.level + 1, total_weight + added.weight, added.points
+            FROM levels, LATERAL (
+                SELECT coalesce(sum(weight), 0) AS weight,
+                       array_agg((lat, lng, priority, weight)) AS points
+                FROM map_points,
+                    LATERAL (SELECT least(place_count, {MAX_POINT_WEIGHT}) AS weight) AS weights
+                WHERE level = levels.level + 1 AND verdict = ANY(:verdicts)
+                    AND lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east
+            ) AS added
+            WHERE total_weight < {CANDIDATE_PLACE_COUNT} AND levels.level < {MAX_LEVEL}
         ), ranked AS (
             SELECT lat, lng, row_number() OVER sampling AS rank,
                    sum(sum(weight)) OVER sampling - sum(weight) AS preceding_weight
-            FROM visible WHERE level = ANY(ARRAY(SELECT level FROM levels))
+            FROM levels, unnest(points) AS (lat float8, lng float8, priority int, weight int)
             GROUP BY lat, lng, priority
             WINDOW sampling AS (ORDER BY min(level), priority, lat, lng)
         )

@@ -14,15 +14,13 @@ from placard.models import Place
 from placard.places.models import IS_MID_OR_COOKED, MID_AND_COOKED, PLACE_GEOGRAPHY
 from placard.places.parameters import NearbyParameters
 from placard.places.summaries import IS_LISTED, SELECT_SUMMARIES, SummaryPage, get_summary_fields
-from placard.search.cells import format_cover_query
+from placard.search.cells import cover_circle
 from placard.search.matching import MATCHES_IN_CELLS, find_matches
 
 # Up to this many matches are sorted. Of more, only those in a growing circle are read.
-MAX_RARE_MATCH_COUNT = 200
-INITIAL_RADIUS_METERS = 500
-MAX_RADIUS_GROWTH = 4
-# Reading some surplus places costs less than another attempt.
-RADIUS_MARGIN = 1.5
+MAX_RARE_MATCH_COUNT = 400
+INITIAL_RADIUS_METERS = 300
+RADIUS_GROWTH_FACTOR = 4
 
 ORIGIN = func.geography(
     func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
@@ -45,6 +43,8 @@ NEAREST = (
 SELECT_NEAREST = DriverStatement(NEAREST)
 SELECT_NEAREST_MID_OR_COOKED = DriverStatement(NEAREST.where(IS_MID_OR_COOKED))
 
+get_distance = itemgetter(-1)
+
 
 def _select_by_sorting(condition: ColumnElement[bool]) -> DriverStatement:
     """Compute the distance of every place that meets `condition`."""
@@ -58,7 +58,7 @@ def _select_by_sorting(condition: ColumnElement[bool]) -> DriverStatement:
     return DriverStatement(
         SELECT_SUMMARIES.add_columns(nearest.c.distance_meters)
         .join(nearest, nearest.c.id == Place.id)
-        .where(nearest.c.distance_meters <= RADIUS)
+        .where(nearest.c.distance_meters.is_not(None))
     )
 
 
@@ -71,23 +71,27 @@ async def _fetch_nearest_matches(
 ) -> list[DriverRow]:
     match_values, ids = await find_matches(connection, query, MAX_RARE_MATCH_COUNT + 1)
     if len(ids) <= MAX_RARE_MATCH_COUNT:
-        return await SELECT_NEAREST_OF_IDS.fetch_rows(connection, values | {"ids": ids})
-    return await _fetch_in_growing_circle(connection, values | match_values)
+        rows = await SELECT_NEAREST_OF_IDS.fetch_rows(connection, values | {"ids": ids})
+    else:
+        rows = await _fetch_in_growing_circle(connection, values | match_values)
+    return [row for row in rows if get_distance(row) <= values["radius"]]
 
 
 async def _fetch_in_growing_circle(
     connection: AsyncConnection, values: dict[str, Any]
 ) -> list[DriverRow]:
-    """Widen the circle until it fills the page, so that the cost is independent of the density."""
+    """Search ever larger circles, until one contains the nearest `row_count` matches."""
     center = Coordinates(values["lat"], values["lng"])
-    radius = min(INITIAL_RADIUS_METERS, values["radius"])
+    radius = INITIAL_RADIUS_METERS
     while True:
-        circle = {"radius": radius, "cells": format_cover_query(center, radius)}
-        rows = await SELECT_NEAREST_IN_CELLS.fetch_rows(connection, values | circle)
-        if len(rows) == values["row_count"] or radius == values["radius"]:
+        cover = cover_circle(center, min(radius, values["radius"]))
+        rows = await SELECT_NEAREST_IN_CELLS.fetch_rows(connection, values | {"cells": cover.query})
+        # Beyond the cover's radius, a cell that was not read can hold a nearer match.
+        is_full = len(rows) == values["row_count"]
+        sufficient_radius = max(map(get_distance, rows)) if is_full else math.inf
+        if cover.radius_meters >= min(sufficient_radius, values["radius"]):
             return rows
-        growth = RADIUS_MARGIN * math.sqrt(values["row_count"] / max(len(rows), 1))
-        radius = min(radius * min(growth, MAX_RADIUS_GROWTH), values["radius"])
+        radius = min(sufficient_radius, cover.radius_meters * RADIUS_GROWTH_FACTOR)
 
 
 async def list_places_by_distance(
@@ -108,10 +112,10 @@ async def list_places_by_distance(
         rows = await SELECT_NEAREST_MID_OR_COOKED.fetch_rows(connection, values)
     else:
         rows = await SELECT_NEAREST.fetch_rows(connection, values)
-    rows.sort(key=itemgetter(-1, 0))  # By distance, then by ID.
+    rows.sort(key=lambda row: (get_distance(row), row[0]))
     places = []
     for row in rows[parameters.offset : end]:
         place = get_summary_fields(row[:-1])
-        place["distanceMeters"] = row[-1]
+        place["distanceMeters"] = get_distance(row)
         places.append(place)
     return SummaryPage(places, truncated=len(rows) > end)

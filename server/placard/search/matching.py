@@ -16,11 +16,10 @@ from placard.search.conditions import (
 )
 from placard.search.models import SearchName
 from placard.search.query import (
-    build_key_parameters,
+    build_match_parameters,
     build_name_parameters,
-    build_word_parameters,
     get_typed_spellings,
-    list_equivalent_keys,
+    list_article_variants,
     parse_query,
 )
 from placard.search.spelling import fetch_spellings
@@ -30,7 +29,7 @@ IS_QUERY_A_NAME = f"(SELECT count(*) > 0 FROM search_names WHERE {IS_EQUIVALENT_
 IS_NAME_MATCH = f"(({IS_NAME_PREFIX}) OR key = ANY(:accepted_keys))"
 IS_WORD_MATCH = f"{HAS_ALL_WORDS} AND ({HAS_ALL_WORDS_IN_NAME} OR NOT {IS_QUERY_A_NAME})"
 
-# Both subqueries can repeat a place.
+# Can repeat a place.
 ALL_MATCHES = (
     text(f"""
         SELECT place_id FROM search_names JOIN search_entries USING (name) WHERE {IS_NAME_MATCH}
@@ -40,13 +39,11 @@ ALL_MATCHES = (
     .columns(column("place_id"))
     .subquery()
 )
-# The `cells` parameter is a result of `placard.search.cells.format_cover_query`.
+# The `cells` parameter is the query of a `placard.search.cells.Cover`.
 MATCHES_IN_CELLS = (
     text(f"""
         SELECT place_id FROM search_entries, LATERAL (SELECT replace(name, ' ', '') AS key) AS keys
-        WHERE terms @@ :cells AND terms @@ :key_terms AND {IS_NAME_MATCH}
-        UNION ALL
-        SELECT place_id FROM search_entries WHERE terms @@ :cells AND {IS_WORD_MATCH}
+        WHERE terms @@ :cells AND terms @@ :candidate_terms AND ({IS_NAME_MATCH} OR {IS_WORD_MATCH})
     """)
     .columns(column("place_id"))
     .subquery()
@@ -70,18 +67,13 @@ async def find_matches(connection: AsyncConnection, query: str, limit: int) -> M
     words = parse_query(query)
     if not words:
         return Matches({}, [])
-    parameters = {
-        "limit": limit,
-        **build_name_parameters(query, words),
-        **build_key_parameters(list_equivalent_keys(query, words), prefix="".join(words)),
-        **build_word_parameters(words, get_typed_spellings(words)),
-    }
+    # Not the reversed key, which the words match in any order.
+    keys, spellings = list_article_variants(words), get_typed_spellings(words)
+    parameters = {"limit": limit, **build_name_parameters(query, words)}
+    parameters |= build_match_parameters(words, keys, spellings)
     rows = await SELECT_FIRST_MATCHES.fetch_rows(connection, parameters)
     if not rows:
-        similar_keys = [
-            key for (key,) in await SELECT_SIMILAR_KEYS.fetch_rows(connection, parameters)
-        ]
-        parameters |= build_key_parameters(similar_keys, prefix="".join(words))
-        parameters |= build_word_parameters(words, await fetch_spellings(connection, words))
+        keys = [key for (key,) in await SELECT_SIMILAR_KEYS.fetch_rows(connection, parameters)]
+        parameters |= build_match_parameters(words, keys, await fetch_spellings(connection, words))
         rows = await SELECT_FIRST_MATCHES.fetch_rows(connection, parameters)
     return Matches(parameters, [place_id for (place_id,) in rows])

@@ -46,26 +46,18 @@ def split_in_half(text: str) -> tuple[str, str]:
     return text[:middle], text[middle:][::-1]
 
 
-def list_equivalent_keys(query: str, words: Sequence[str]) -> list[str]:
-    """Return the keys that differ from the query's by "The" or by reversed word order."""
+def list_article_variants(words: Sequence[str]) -> list[str]:
+    """Return the key of `words` without "the", and with a leading and a trailing one."""
     bare_key = " ".join(words).removeprefix("the ").removesuffix(" the").replace(" ", "")
-    reversed_key = normalize_search_text(" ".join(reversed(query.split()))).replace(" ", "")
-    return [bare_key, f"the{bare_key}", f"{bare_key}the", reversed_key]
-
-
-def build_key_parameters(accepted_keys: Sequence[str], prefix: str) -> dict[str, str]:
-    """Return the parameters that match the keys in `accepted_keys` or starting with `prefix`."""
-    terms = {get_key_term(key) for key in (prefix, *accepted_keys) if key}
-    if len(prefix) < HEAD_LENGTH:
-        terms.add(f"{get_key_term(prefix)}:*")
-    return {"accepted_keys": format_array(accepted_keys), "key_terms": "|".join(terms)}
+    return [bare_key, f"the{bare_key}", f"{bare_key}the"]
 
 
 def build_name_parameters(query: str, words: Sequence[str]) -> dict[str, Any]:
     """Return the parameters that match `query`, parsed as `words`, against whole names."""
     key = "".join(words)
     name = " ".join(words)
-    equivalent_keys = list_equivalent_keys(query, words)
+    reversed_key = normalize_search_text(" ".join(reversed(query.split()))).replace(" ", "")
+    equivalent_keys = [*list_article_variants(words), reversed_key]
     first_half, reversed_second_half = split_in_half(key)
     fragments = {
         "first_half": first_half,
@@ -123,6 +115,26 @@ def build_word_parameters(
         # Each way to read the query as a name and then an address.
         "leading_names": format_array([" ".join(words[:index]) for index in indexes]),
         "trailing_parts": format_array([f",{tail}," for tail in tails]),
+    }
+
+
+def build_match_parameters(
+    words: Sequence[str],
+    accepted_keys: Sequence[str],
+    spellings_by_word: Mapping[str, Sequence[Spelling]],
+) -> dict[str, Any]:
+    """Return the word parameters, and one tsquery for a superset of the name and word matches."""
+    parameters = build_word_parameters(words, spellings_by_word)
+    prefix = "".join(words)
+    alternatives = {get_key_term(key) for key in (prefix, *accepted_keys) if key}
+    if len(prefix) < HEAD_LENGTH:
+        alternatives.add(f"{get_key_term(prefix)}:*")
+    if spellings_by_word:
+        lookups = {parameters[f"{name}_terms"] for name in ("first", "second", "last", "name")}
+        alternatives.add("&".join([f"({lookup})" for lookup in lookups]))
+    return parameters | {
+        "accepted_keys": format_array(accepted_keys),
+        "candidate_terms": "|".join(alternatives),
     }
 
 
