@@ -17,8 +17,8 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from dev.database import DatabaseServer, create_alembic_config, select_database
 from dev.sample_feeds.generator import write_sample_feeds
 from placard.config import Settings
-from placard.database import create_job_engine
 from placard.ingestion.failures import describe_failure
+from placard.job_engine import create_job_engine
 from placard.models import Place
 
 ACCEPTANCE_DATABASE_NAME = "placard_acceptance"

@@ -8,7 +8,7 @@ import placard.neighborhoods.models
 import placard.places.models
 import placard.search.models  # noqa: F401
 from placard.config import Settings
-from placard.database import create_job_engine
+from placard.job_engine import create_job_engine
 from placard.models import Base
 
 # Tests pass the settings of their own database.

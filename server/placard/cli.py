@@ -15,24 +15,20 @@ from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
 from sqlalchemy import Engine
 
 from placard.config import Settings
-from placard.database import create_job_engine
 from placard.ingestion.boundaries.command import ingest_boundaries
 from placard.ingestion.failures import describe_failure
-from placard.ingestion.interpreter import tune_interpreter
-from placard.ingestion.metrics import serve_metrics
 from placard.ingestion.pipeline import IngestOptions, ingest_source
 from placard.ingestion.results import SourceResult
-from placard.ingestion.scheduler import SchedulerSettings, create_scheduler
 from placard.ingestion.source import Source
 from placard.ingestion.sources import SOURCES
+from placard.job_engine import create_job_engine
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-
-
-@app.callback()
-def configure_process() -> None:
-    """Load official food hygiene data into the database at DATABASE_URL."""
-    tune_interpreter()
+app = typer.Typer(
+    help="Load official food hygiene data into the database at DATABASE_URL.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 
 
 @app.command()
@@ -77,6 +73,10 @@ app.command()(ingest_boundaries)
 @app.command()
 def schedule() -> None:
     """Refresh each source on its own schedule, and serve metrics at METRICS_HOST:METRICS_PORT."""
+    # Imported here, because their libraries would delay the start of the other commands.
+    from placard.ingestion.metrics import serve_metrics
+    from placard.ingestion.scheduler import SchedulerSettings, create_scheduler
+
     # Libraries stay at WARNING: at INFO, httpx logs each URL with its query string.
     logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s")
     logging.getLogger("placard").setLevel(logging.INFO)

@@ -1,4 +1,4 @@
-"""Database engines: synchronous for jobs, asynchronous for the API."""
+"""The API's asynchronous engine and its connections."""
 
 import asyncio
 import logging
@@ -9,7 +9,7 @@ from typing import Annotated
 
 import psycopg
 from fastapi import Depends, Request
-from sqlalchemy import Engine, create_engine, event, exc
+from sqlalchemy import event, exc
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
@@ -35,10 +35,6 @@ UNAVAILABILITY_ERRORS = (
 )
 
 logger = logging.getLogger(__name__)
-
-
-def create_job_engine(settings: Settings) -> Engine:
-    return create_engine(settings.get_sqlalchemy_url(), pool_pre_ping=True)
 
 
 def _reject_closed_connection(

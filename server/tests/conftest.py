@@ -8,7 +8,7 @@ from fastapi.testclient import TestClient
 
 from dev.database import DatabaseServer, create_alembic_config, select_database
 from placard.config import Settings
-from placard.database import create_job_engine
+from placard.job_engine import create_job_engine
 from placard.main import create_app
 from placard.models import Base
 

@@ -13,13 +13,13 @@ from typing import NamedTuple
 from sqlalchemy import URL, Connection, Engine
 
 from placard.config import Settings
-from placard.database import create_job_engine
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.failures import describe_failure
 from placard.ingestion.interpreter import tune_interpreter
 from placard.ingestion.loader import load_partition
 from placard.ingestion.records import ParseReport, PlaceRecord
 from placard.ingestion.source import FeedError
+from placard.job_engine import create_job_engine
 
 # A load is mostly Python, which threads cannot run in parallel. Each process takes up to 150 MB.
 WORKER_PROCESS_COUNT = 2

@@ -9,11 +9,11 @@ from sqlalchemy.exc import ArgumentError
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.config import Settings
-from placard.database import create_job_engine
 from placard.ingestion.boundaries.layers import BoundarySettings, Layer, define_layers
 from placard.ingestion.boundaries.pipeline import find_layer_file, ingest_area_boundaries
 from placard.ingestion.clients.http import create_http_client
 from placard.ingestion.failures import describe_failure
+from placard.job_engine import create_job_engine
 
 
 def ingest_boundaries(
