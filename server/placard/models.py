@@ -10,6 +10,7 @@ from typing import Any, ClassVar
 
 from geoalchemy2 import Geometry, WKBElement
 from sqlalchemy import (
+    JSON,
     Computed,
     DateTime,
     Enum,
@@ -150,15 +151,7 @@ class Inspection(Base):
     grade: Mapped[str | None]
     score: Mapped[int | None]
     result: Mapped[str | None]
-    are_violations_published: Mapped[bool]
-
-
-class Violation(Base):
-    __tablename__ = "violations"
-
-    place_id: Mapped[str] = mapped_column(primary_key=True)
-    inspection_position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
-    position: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
-    code: Mapped[str | None]
-    description: Mapped[str]
-    critical: Mapped[bool | None]
+    violations: Mapped[list[tuple[str | None, str, bool | None]] | None] = mapped_column(
+        JSON(none_as_null=True)
+    )
+    """The code, description and criticality of each. NULL if the source does not publish them."""

@@ -6,7 +6,7 @@ from typing import Any, cast
 
 import msgspec
 import psycopg
-from psycopg.types.json import Json
+from psycopg.types.json import Json, set_json_dumps
 from sqlalchemy import Connection
 
 # A list is sent faster as JSON than as an array. The planner also takes it to be short, and so
@@ -22,5 +22,7 @@ def bind_values(values: Sequence[str]) -> dict[str, Json]:
 @contextmanager
 def open_copy(connection: Connection, statement: str) -> Iterator[psycopg.Copy]:
     driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)
-    with driver.cursor() as cursor, cursor.copy(statement) as copy:
-        yield copy
+    with driver.cursor() as cursor:
+        set_json_dumps(msgspec.json.encode, cursor)
+        with cursor.copy(statement) as copy:
+            yield copy

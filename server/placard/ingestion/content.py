@@ -12,7 +12,7 @@ from placard.ingestion.records import PlaceRecord
 MAX_KEY_LENGTH = 100
 MAX_NAME_LENGTH = 500
 MAX_SCORE = 10_000
-MAX_LIST_LENGTH = 32_767  # Positions are stored as smallint.
+MAX_LIST_LENGTH = 32_767  # The position of an inspection is stored as smallint.
 
 
 class InvalidRecordError(Exception):

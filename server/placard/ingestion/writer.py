@@ -1,4 +1,4 @@
-"""Bulk writes of places with their inspections and violations."""
+"""Bulk writes of places with their inspections."""
 
 import json
 from collections.abc import Iterable, Iterator, Mapping, Sequence
@@ -52,15 +52,7 @@ INSPECTION_COLUMN_TYPES = {
     "grade": "text",
     "score": "int4",
     "result": "text",
-    "are_violations_published": "bool",
-}
-VIOLATION_COLUMN_TYPES = {
-    "place_id": "text",
-    "inspection_position": "int2",
-    "position": "int2",
-    "code": "text",
-    "description": "text",
-    "critical": "bool",
+    "violations": "json",
 }
 
 PLACE_COLUMNS = ", ".join(PLACE_COLUMN_TYPES)
@@ -85,15 +77,7 @@ def _serialize_component_scores(scores: tuple[ComponentScoreRecord, ...]) -> Jso
 def _generate_inspection_rows(contents: ContentsById) -> Iterator[Row]:
     for place_id, content in contents.items():
         for position, inspection in enumerate(content.record.inspections):
-            date, type_name, grade, score, result, violations = inspection
-            yield place_id, position, date, type_name, grade, score, result, violations is not None
-
-
-def _generate_violation_rows(contents: ContentsById) -> Iterator[Row]:
-    for place_id, content in contents.items():
-        for inspection_position, inspection in enumerate(content.record.inspections):
-            for position, (code, description, critical) in enumerate(inspection.violations or ()):
-                yield place_id, inspection_position, position, code, description, critical
+            yield place_id, position, *inspection
 
 
 class PlaceWriter:
@@ -107,8 +91,8 @@ class PlaceWriter:
     def insert_places(self, contents: ContentsById) -> None:
         if not contents:
             return
-        # Histories take the least Python, so they go first, while the next batch is being parsed.
-        self._insert_histories(contents)
+        # Inspections take the least Python, so they go first, while the next batch is being parsed.
+        self._insert_inspections(contents)
         self._write_places(INSERT_STAGED_PLACES, contents)
         self.changes.added_ids.extend(contents)
 
@@ -116,14 +100,14 @@ class PlaceWriter:
         if not contents:
             return
         self._write_places(UPDATE_STAGED_PLACES, contents)
-        self._delete_histories(list(contents))
-        self._insert_histories(contents)
+        self._delete_inspections(list(contents))
+        self._insert_inspections(contents)
         self.changes.changed_ids.extend(contents)
 
     def delete_places(self, place_ids: Sequence[str]) -> None:
         if not place_ids:
             return
-        self._delete_histories(place_ids)
+        self._delete_inspections(place_ids)
         self._connection.execute(
             text("DELETE FROM places WHERE id = ANY(:ids)"), {"ids": place_ids}
         )
@@ -135,15 +119,13 @@ class PlaceWriter:
         self._connection.execute(statement)
         self._connection.execute(text("DROP TABLE staged"))
 
-    def _insert_histories(self, contents: ContentsById) -> None:
-        self._copy_rows("violations", VIOLATION_COLUMN_TYPES, _generate_violation_rows(contents))
+    def _insert_inspections(self, contents: ContentsById) -> None:
         self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
 
-    def _delete_histories(self, place_ids: Sequence[str]) -> None:
-        for table_name in ("violations", "inspections"):
-            self._connection.execute(
-                text(f"DELETE FROM {table_name} WHERE place_id = ANY(:ids)"), {"ids": place_ids}
-            )
+    def _delete_inspections(self, place_ids: Sequence[str]) -> None:
+        self._connection.execute(
+            text("DELETE FROM inspections WHERE place_id = ANY(:ids)"), {"ids": place_ids}
+        )
 
     def _generate_place_rows(self, contents: ContentsById) -> Iterator[Row]:
         for place_id, (record, verdict, status, digest) in contents.items():

@@ -1,11 +1,10 @@
 """One place with its inspection history."""
 
-from collections import defaultdict
 from dataclasses import asdict
 from typing import Any
 from urllib.parse import quote
 
-from sqlalchemy import JSON, Label, bindparam, func, select
+from sqlalchemy import JSON, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -20,16 +19,12 @@ from placard.places.notes import create_notes, create_source_note
 from placard.places.schemas import Badge, ComponentScore, Inspection, PlaceDetail, Violation
 from placard.places.summaries import SELECT_SUMMARIES, SUMMARY_COLUMN_COUNT, get_summary_fields
 
-
-def _aggregate_rows(model: type[models.Inspection | models.Violation]) -> Label[Any]:
-    """Return the place's rows of `model` as a JSON array in `position` order, or NULL for none."""
-    rows = aggregate_order_by(
-        Base.metadata.tables[model.__tablename__].table_valued(), model.position
-    )
-    aggregate = select(func.json_agg(rows, type_=JSON)).where(model.place_id == Place.id)
-    return aggregate.label(f"{model.__tablename__}_json")
-
-
+INSPECTION_ROWS = aggregate_order_by(
+    Base.metadata.tables["inspections"].table_valued(), models.Inspection.position
+)
+SELECT_INSPECTIONS = select(func.json_agg(INSPECTION_ROWS, type_=JSON)).where(
+    models.Inspection.place_id == Place.id
+)
 # One statement reads one snapshot, so a concurrent load cannot mix a grade with another's history.
 SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
     Place.source_record_id,
@@ -38,8 +33,7 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
     Place.has_history,
     Place.has_violations,
     Place.updated_at,
-    _aggregate_rows(models.Inspection),
-    _aggregate_rows(models.Violation),
+    SELECT_INSPECTIONS.label("inspections_json"),
 ).where(Place.id == bindparam("place_id"))
 
 
@@ -49,28 +43,28 @@ def _format_score(grading: GradingRules, score: int | None) -> str | None:
     return grading.score_unit.format_score(score)
 
 
-def _group_violations(rows: list[dict[str, Any]]) -> dict[int, list[Violation]]:
-    """Return the violations by inspection position, critical first and otherwise as published."""
-    violations_by_position = defaultdict(list)
-    for row in sorted(rows, key=lambda row: not row["critical"]):
-        violations_by_position[row["inspection_position"]].append(Violation.model_validate(row))
-    return violations_by_position
+def _create_violations(rows: list[list[Any]] | None) -> list[Violation] | None:
+    """Return the violations, critical first and otherwise as published."""
+    if rows is None:
+        return None
+    violations = [
+        Violation(code=code, description=description, critical=critical)
+        for code, description, critical in rows
+    ]
+    return sorted(violations, key=lambda violation: not violation.critical)
 
 
-def _create_inspection(
-    row: dict[str, Any], violations: list[Violation], grading: GradingRules
-) -> Inspection:
+def _create_inspection(row: dict[str, Any], grading: GradingRules) -> Inspection:
     assessment = grading.assess_grade(row["grade"], row["score"])
     is_graded = row["grade"] is not None or assessment.scale_step_index is not None
     badge = Badge(text=assessment.badge_text, caption=assessment.badge_caption)
     return Inspection(
-        **row,
+        **row | {"violations": _create_violations(row["violations"])},
         id=f"{row['place_id']}-{row['position']}",
         score_label=_format_score(grading, row["score"]),
         grade_label=assessment.label if is_graded else None,
         badge=badge if is_graded else None,
         verdict=assessment.verdict,
-        violations=violations if row["are_violations_published"] else None,
     )
 
 
@@ -91,11 +85,7 @@ async def get_place_detail(connection: AsyncConnection, place_id: str) -> PlaceD
 
     publisher = AREAS_BY_ID[row.area_id].publisher
     grading = publisher.grading
-    violations_by_position = _group_violations(row.violations_json or [])
-    inspections = [
-        _create_inspection(inspection, violations_by_position[inspection["position"]], grading)
-        for inspection in row.inspections_json or []
-    ]
+    inspections = [_create_inspection(item, grading) for item in row.inspections_json or []]
     assessment = grading.assess_grade(row.source_grade, row.source_score)
     url_template = publisher.record_url_template
     fields = {

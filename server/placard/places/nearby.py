@@ -19,7 +19,7 @@ from placard.search.matching import MATCHES_IN_CELLS, find_matches
 
 # Up to this many matches are sorted. Of more, only those in a growing circle are read.
 MAX_RARE_MATCH_COUNT = 400
-INITIAL_RADIUS_METERS = 300
+INITIAL_RADIUS_METERS = 300.0
 RADIUS_GROWTH_FACTOR = 4
 
 ORIGIN = func.geography(

@@ -2,7 +2,7 @@
 
 from sqlalchemy import select, text
 
-from placard.models import Area, Inspection, Place, Violation
+from placard.models import Area, Inspection, Place
 
 
 def fetch_rows(engine, model):
@@ -16,7 +16,7 @@ def fetch_places(engine):
 
 def fetch_snapshot(engine):
     """Return every row that a load writes and the API reads."""
-    return [fetch_rows(engine, model) for model in (Area, Place, Inspection, Violation)]
+    return [fetch_rows(engine, model) for model in (Area, Place, Inspection)]
 
 
 def fetch_lock_pids(engine, condition="locktype = 'advisory'"):
