@@ -10,17 +10,20 @@ from placard.geocode.indexer import fetch_addresses, replace_address_entries
 from placard.ingestion.changes import PlaceChanges
 from placard.neighborhoods.assignment import refresh_neighborhoods
 from placard.places.map_points import refresh_map_points
-from placard.search.indexer import refresh_search_index
+from placard.search.entries import create_entries
+from placard.search.indexer import fetch_place_batches, update_index
 
 
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
-    addresses = fetch_addresses(connection, changes.partition_id)
-    country = AREAS_BY_ID[changes.area_id].country
-    # A second thread computes the geocode entries while this one waits for the database.
+    written_ids, country = changes.written_ids, AREAS_BY_ID[changes.area_id].country
+    # A second thread computes the entries while this one waits for the database.
     with ThreadPoolExecutor(1) as executor:
+        search_entries = executor.map(create_entries, fetch_place_batches(connection, written_ids))
+        addresses = fetch_addresses(connection, changes.partition_id)
         geocode_entries = executor.submit(create_address_entries, addresses, country)
         refresh_map_points(connection, changes)
         refresh_neighborhoods(connection, changes)
-        refresh_search_index(connection, changes)
+        obsolete_ids = changes.changed_ids + changes.removed_ids
+        update_index(connection, obsolete_ids, written_ids, search_entries)
     replace_address_entries(connection, changes, geocode_entries.result())

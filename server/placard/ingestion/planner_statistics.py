@@ -5,8 +5,8 @@ from sqlalchemy import Connection, inspect, text
 # Autovacuum's default thresholds.
 MIN_CHANGE_COUNT = 50
 MIN_CHANGED_SHARE = 0.1
-# A sample of 7,500 rows a table, a quarter of the default, is enough for the API's plans.
-STATISTICS_TARGET = 25
+# A sample of 3,000 rows a table, a tenth of the default, is enough for the API's plans.
+STATISTICS_TARGET = 10
 # A load of places does not write these.
 UNCHANGED_TABLES = frozenset(
     {"alembic_version", "events", "neighborhoods", "neighborhood_parts", "spatial_ref_sys"}

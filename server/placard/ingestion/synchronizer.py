@@ -1,6 +1,6 @@
 """The comparison of a stream of records with the stored places of one partition."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from functools import cache, cached_property
 from typing import NamedTuple
@@ -25,6 +25,8 @@ from placard.models import Place
 
 # Bounds the memory held for pending writes, whatever the size of the feed.
 BATCH_PLACE_COUNT = 2_000
+# An idle database gets a smaller batch, so that it works while the rest is parsed.
+MIN_BATCH_PLACE_COUNT = 400
 
 
 class StoredPlace(NamedTuple):
@@ -74,30 +76,27 @@ class PartitionSynchronizer:
         # A second thread writes one batch while this one parses and hashes the next. Only that
         # thread uses the connection until the executor has shut down.
         with ThreadPoolExecutor(1) as executor:
-            previous_write = None
-            for batch in self._generate_batches(records):
-                if previous_write:
-                    previous_write.result()
-                previous_write = executor.submit(self._write_batch, batch)
-            if previous_write:
-                previous_write.result()
+            write = executor.submit(self._writer.create_staging_table)
+            for record in records:
+                self._apply_or_reject_record(record)
+                size = len(self._batch.additions) + len(self._batch.updates)
+                if size >= BATCH_PLACE_COUNT or (size >= MIN_BATCH_PLACE_COUNT and write.done()):
+                    write.result()
+                    write = executor.submit(self._write_batch, self._batch)
+                    self._batch = Batch([], {})
+            write.result()
         removed_ids = self._resolve_disappeared_places()
         # Deleting last keeps the ID of a removed place from passing to an added one.
         self._write_batch(self._batch)
         self._writer.delete_places(removed_ids)
         return self._writer.changes
 
-    def _generate_batches(self, records: Iterable[PlaceRecord]) -> Iterator[Batch]:
-        """Yield each full batch. The remainder stays in `_batch`."""
-        for record in records:
-            try:
-                self._apply_record(record)
-            except InvalidRecordError as error:
-                self._report.rejected_rows[str(error)] += 1
-                self._rejected_keys.add(record.source_record_id)
-            if len(self._batch.additions) + len(self._batch.updates) >= BATCH_PLACE_COUNT:
-                yield self._batch
-                self._batch = Batch([], {})
+    def _apply_or_reject_record(self, record: PlaceRecord) -> None:
+        try:
+            self._apply_record(record)
+        except InvalidRecordError as error:
+            self._report.rejected_rows[str(error)] += 1
+            self._rejected_keys.add(record.source_record_id)
 
     def _apply_record(self, record: PlaceRecord) -> None:
         if record.source_record_id in self._accepted_keys:

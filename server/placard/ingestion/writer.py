@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import Any
 
 from psycopg.types.json import Jsonb
-from sqlalchemy import Connection, TextClause, func, select, text
+from sqlalchemy import Connection, TextClause, text
 
 from placard.grading.rules import VERDICT_VERSION
 from placard.ingestion.bulk import open_copy
@@ -20,8 +20,6 @@ ContentsById = Mapping[str, PlaceContent]
 
 PLACE_COLUMN_TYPES = {
     "id": "text",
-    "area_id": "text",
-    "partition_id": "text",
     "source_record_id": "text",
     "name": "text",
     "alternative_names": "text[]",
@@ -35,14 +33,12 @@ PLACE_COLUMN_TYPES = {
     "source_grade": "text",
     "source_score": "int4",
     "verdict": "text",
-    "verdict_version": "int2",
     "status": "text",
     "inspection_date": "date",
     "component_scores": "jsonb",
     "has_history": "bool",
     "has_violations": "bool",
     "content_digest": "bytea",
-    "updated_at": "timestamptz",
 }
 INSPECTION_COLUMN_TYPES = {
     "place_id": "text",
@@ -57,21 +53,55 @@ INSPECTION_COLUMN_TYPES = {
 
 PLACE_COLUMNS = ", ".join(PLACE_COLUMN_TYPES)
 CREATE_STAGING_TABLE = text(
-    f"CREATE TEMPORARY TABLE staged AS SELECT {PLACE_COLUMNS} FROM places WITH NO DATA"
+    f"""
+    CREATE TEMPORARY TABLE staged ON COMMIT DROP AS SELECT {PLACE_COLUMNS} FROM places WITH NO DATA
+"""
 )
+WRITTEN_COLUMNS = f"{PLACE_COLUMNS}, area_id, partition_id, verdict_version, updated_at"
+STAGED_PLACES = f"""(
+    SELECT *, CAST(:area_id AS text) AS area_id, :partition_id, {VERDICT_VERSION}, now() FROM staged
+)"""
 INSERT_STAGED_PLACES = text(f"""
-    INSERT INTO places ({PLACE_COLUMNS}, neighborhood_id)
-    SELECT *, {FIND_NEIGHBORHOOD} FROM staged AS place
+    INSERT INTO places ({WRITTEN_COLUMNS}, neighborhood_id)
+    SELECT *, {FIND_NEIGHBORHOOD} FROM {STAGED_PLACES} AS place
 """)
 UPDATE_STAGED_PLACES = text(f"""
-    UPDATE places SET ({PLACE_COLUMNS}, neighborhood_id) = ROW(place.*, {FIND_NEIGHBORHOOD})
-    FROM staged AS place WHERE places.id = place.id
+    UPDATE places SET ({WRITTEN_COLUMNS}, neighborhood_id) = ROW(place.*, {FIND_NEIGHBORHOOD})
+    FROM {STAGED_PLACES} AS place WHERE places.id = place.id
 """)
 
 
 @lru_cache(maxsize=1024)
 def _serialize_component_scores(scores: tuple[ComponentScoreRecord, ...]) -> Jsonb:
     return Jsonb(json.dumps([score._asdict() for score in scores]), dumps=str)
+
+
+def _generate_place_rows(contents: ContentsById) -> Iterator[Row]:
+    for place_id, (record, verdict, status, digest) in contents.items():
+        lat, lng = record.coordinates or (None, None)
+        scores = record.component_scores
+        yield (
+            place_id,
+            record.source_record_id,
+            record.name,
+            list(record.alternative_names),
+            record.category,
+            record.is_food_shop,
+            record.street_address,
+            record.locality,
+            record.postcode,
+            lat,
+            lng,
+            record.source_grade,
+            record.source_score,
+            verdict,
+            status,
+            record.inspection_date,
+            _serialize_component_scores(scores) if scores else None,
+            bool(record.inspections),
+            any(inspection.violations for inspection in record.inspections),
+            digest,
+        )
 
 
 def _generate_inspection_rows(contents: ContentsById) -> Iterator[Row]:
@@ -86,7 +116,10 @@ class PlaceWriter:
     def __init__(self, connection: Connection, partition_id: str, area_id: str) -> None:
         self.changes = PlaceChanges(partition_id, area_id)
         self._connection = connection
-        self._updated_at = connection.scalar(select(func.now()))
+
+    def create_staging_table(self) -> None:
+        """Call this before the first write."""
+        self._connection.execute(CREATE_STAGING_TABLE)
 
     def insert_places(self, contents: ContentsById) -> None:
         if not contents:
@@ -114,10 +147,11 @@ class PlaceWriter:
         self.changes.removed_ids.extend(place_ids)
 
     def _write_places(self, statement: TextClause, contents: ContentsById) -> None:
-        self._connection.execute(CREATE_STAGING_TABLE)
-        self._copy_rows("staged", PLACE_COLUMN_TYPES, self._generate_place_rows(contents))
-        self._connection.execute(statement)
-        self._connection.execute(text("DROP TABLE staged"))
+        self._copy_rows("staged", PLACE_COLUMN_TYPES, _generate_place_rows(contents))
+        self._connection.execute(
+            statement, {"area_id": self.changes.area_id, "partition_id": self.changes.partition_id}
+        )
+        self._connection.execute(text("TRUNCATE staged"))
 
     def _insert_inspections(self, contents: ContentsById) -> None:
         self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
@@ -126,37 +160,6 @@ class PlaceWriter:
         self._connection.execute(
             text("DELETE FROM inspections WHERE place_id = ANY(:ids)"), {"ids": place_ids}
         )
-
-    def _generate_place_rows(self, contents: ContentsById) -> Iterator[Row]:
-        for place_id, (record, verdict, status, digest) in contents.items():
-            lat, lng = record.coordinates or (None, None)
-            scores = record.component_scores
-            yield (
-                place_id,
-                self.changes.area_id,
-                self.changes.partition_id,
-                record.source_record_id,
-                record.name,
-                list(record.alternative_names),
-                record.category,
-                record.is_food_shop,
-                record.street_address,
-                record.locality,
-                record.postcode,
-                lat,
-                lng,
-                record.source_grade,
-                record.source_score,
-                verdict,
-                VERDICT_VERSION,
-                status,
-                record.inspection_date,
-                _serialize_component_scores(scores) if scores else None,
-                bool(record.inspections),
-                any(inspection.violations for inspection in record.inspections),
-                digest,
-                self._updated_at,
-            )
 
     def _copy_rows(
         self, table_name: str, column_types: Mapping[str, str], rows: Iterable[Row]

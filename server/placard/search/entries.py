@@ -1,7 +1,7 @@
 """The conversion of a place into rows of `search_entries`."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from functools import lru_cache
 from typing import Any, NamedTuple
 
@@ -43,7 +43,11 @@ class Entry(NamedTuple):
     address_parts: str
 
 
-def generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
+def create_entries(places: Iterable[Sequence[Any]]) -> list[Entry]:
+    return [entry for place in places for entry in _generate_entries(place)]
+
+
+def _generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
     """Yield one entry per distinct name of `place`, a row of `PLACE_COLUMNS`."""
     place_id, area_id, displayed_name, alternative_names, is_food_shop, lat, lng, *address = place
     address_parts, address_terms = _parse_address(area_id, *address)

@@ -1,17 +1,16 @@
 """The incremental maintenance of the search index."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from typing import Any
 
 from sqlalchemy import Connection, text
 
 from placard.ingestion.bulk import VALUES, bind_values, open_copy
-from placard.ingestion.changes import PlaceChanges
-from placard.search.entries import PLACE_COLUMNS, Entry, generate_entries
+from placard.search.entries import PLACE_COLUMNS, Entry, create_entries
 from placard.search.models import SearchEntry
 from placard.search.words import HEAD_LENGTH, MIN_VOCABULARY_WORD_LENGTH
 
-# Bounds the memory held for places, whatever their number.
-BATCH_PLACE_COUNT = 20_000
+BATCH_PLACE_COUNT = 2_000
 
 SELECT_PLACES = text(f"""
     SELECT {PLACE_COLUMNS}
@@ -50,25 +49,32 @@ MERGE_PENDING_TERMS = text("SELECT gin_clean_pending_list('ix_search_entries_ter
 LOCK_SHARED_TABLES = text("SELECT pg_advisory_xact_lock(hashtext('placard.search'))")
 
 
-def refresh_search_index(connection: Connection, changes: PlaceChanges) -> None:
-    """Apply `changes` to the index. Neighborhoods must be assigned first."""
-    _update_index(
-        connection,
-        obsolete_ids=[*changes.changed_ids, *changes.removed_ids],
-        current_ids=[*changes.changed_ids, *changes.added_ids],
-    )
+def fetch_place_batches(
+    connection: Connection, place_ids: Sequence[str]
+) -> Iterator[Sequence[Sequence[Any]]]:
+    """Yield the arguments for `create_entries`. Neighborhoods must be assigned first."""
+    for start in range(0, len(place_ids), BATCH_PLACE_COUNT):
+        batch_ids = place_ids[start : start + BATCH_PLACE_COUNT]
+        yield connection.execute(SELECT_PLACES, bind_values(batch_ids)).all()
 
 
 def reindex_places(connection: Connection, place_ids: Sequence[str]) -> None:
     """Replace the entries of `place_ids`, as after a change of their neighborhood."""
-    _update_index(connection, obsolete_ids=list(place_ids), current_ids=list(place_ids))
+    entry_batches = map(create_entries, fetch_place_batches(connection, place_ids))
+    update_index(connection, place_ids, place_ids, entry_batches)
 
 
-def _update_index(connection: Connection, obsolete_ids: list[str], current_ids: list[str]) -> None:
+def update_index(
+    connection: Connection,
+    obsolete_ids: Sequence[str],
+    current_ids: Sequence[str],
+    entry_batches: Iterable[Sequence[Entry]],
+) -> None:
+    """Delete the entries of `obsolete_ids`, then add `entry_batches`, those of `current_ids`."""
     obsolete_names = list(set(connection.scalars(DELETE_ENTRIES, bind_values(obsolete_ids))))
     words: set[str] = set()
-    for start in range(0, len(current_ids), BATCH_PLACE_COUNT):
-        words |= _insert_entries(connection, current_ids[start : start + BATCH_PLACE_COUNT])
+    for entries in entry_batches:
+        words |= _insert_entries(connection, entries)
     connection.execute(MERGE_PENDING_TERMS)
 
     # Names and words are shared by all partitions, whose loads may run concurrently.
@@ -81,13 +87,10 @@ def _update_index(connection: Connection, obsolete_ids: list[str], current_ids: 
         connection.execute(COUNT_ENTRIES_OF_NAMES, bind_values(obsolete_names))
 
 
-def _insert_entries(connection: Connection, place_ids: list[str]) -> set[str]:
-    """Write the entries of `place_ids`, and return their words that belong in the vocabulary."""
-    places = connection.execute(SELECT_PLACES, bind_values(place_ids)).all()
-    words: set[str] = set()
+def _insert_entries(connection: Connection, entries: Sequence[Entry]) -> set[str]:
+    """Write `entries`, and return their words that belong in the vocabulary."""
     with open_copy(connection, COPY_ENTRIES) as copy:
-        for place in places:
-            for entry in generate_entries(place):
-                copy.write_row(entry)
-                words.update(entry.words.split())
+        for entry in entries:
+            copy.write_row(entry)
+        words = set(" ".join([entry.words for entry in entries]).split())
     return {word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()}
