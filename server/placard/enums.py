@@ -35,3 +35,10 @@ class GradingScheme(StrEnum):
 class Country(StrEnum):
     US = "US"
     GB = "GB"
+
+
+class GeocodeKind(StrEnum):
+    NEIGHBORHOOD = "neighborhood"
+    STREET = "street"
+    ADDRESS = "address"
+    POSTCODE = "postcode"

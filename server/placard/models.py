@@ -1,17 +1,16 @@
 """The stored inspection data. The schema changes only through migrations.
 
 The bulk-loaded tables have no foreign keys: the loaders are their only writers and keep them
-consistent, and a check per row would cost more than the load itself.
+consistent, and a check per row would cost more than the load itself. `placard.spatial_columns` adds
+the PostGIS columns.
 """
 
 import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from geoalchemy2 import Geometry, WKBElement
 from sqlalchemy import (
     JSON,
-    Computed,
     DateTime,
     Enum,
     ForeignKey,
@@ -97,7 +96,6 @@ class Neighborhood(Base):
     """Readable and unique within the area; a UK ward includes its borough."""
     min_place_count: Mapped[int] = mapped_column(SmallInteger, server_default="0")
     """With fewer places, the neighborhood is neither listed nor geocoded."""
-    boundary: Mapped[WKBElement] = mapped_column(Geometry("MULTIPOLYGON", srid=4326))
     west: Mapped[float]
     south: Mapped[float]
     east: Mapped[float]
@@ -121,10 +119,6 @@ class Place(Base):
     postcode: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    location: Mapped[WKBElement | None] = mapped_column(
-        Geometry("POINT", srid=4326, spatial_index=False),
-        Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)", persisted=True),
-    )
     neighborhood_id: Mapped[str | None]
     source_grade: Mapped[str | None]
     source_score: Mapped[int | None]

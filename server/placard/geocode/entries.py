@@ -8,7 +8,7 @@ from functools import partial
 from typing import NamedTuple
 
 from placard.areas.catalog import AreaDefinition
-from placard.enums import Country
+from placard.enums import Country, GeocodeKind
 from placard.geocode.addresses import (
     UK_POSTCODE,
     US_POSTCODE,
@@ -24,7 +24,6 @@ from placard.geocode.extents import (
     get_central_point,
     remove_outliers,
 )
-from placard.geocode.schemas import GeocodeKind
 from placard.geometry import BoundingBox
 from placard.text import normalize_address
 

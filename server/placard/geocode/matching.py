@@ -5,10 +5,10 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
+from placard.enums import GeocodeKind
 from placard.geocode.addresses import DIRECTIONS, STREET_TYPES
 from placard.geocode.query import Reading
 from placard.geocode.repository import Candidate
-from placard.geocode.schemas import GeocodeKind
 from placard.text import normalize_address
 
 # What people write after an address, besides the town and the area's own name.

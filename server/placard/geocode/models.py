@@ -2,7 +2,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from placard.geocode.schemas import GeocodeKind
+from placard.enums import GeocodeKind
 from placard.models import Base
 
 

@@ -4,9 +4,9 @@ from typing import NamedTuple
 from sqlalchemy import any_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.enums import GeocodeKind
 from placard.geocode.models import GeocodeEntry
 from placard.geocode.query import Reading
-from placard.geocode.schemas import GeocodeKind
 from placard.geometry import BoundingBox
 
 # Each key is looked up separately, so that a common word cannot displace a rare name.

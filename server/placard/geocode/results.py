@@ -4,12 +4,12 @@ import re
 from collections.abc import Iterable, Mapping
 
 from placard.areas.catalog import AREAS_BY_ID
-from placard.enums import Country
+from placard.enums import Country, GeocodeKind
 from placard.geocode.addresses import get_house_number_value
 from placard.geocode.extents import are_boxes_adjacent, merge_boxes
 from placard.geocode.query import Reading
 from placard.geocode.repository import Candidate
-from placard.geocode.schemas import GeocodeKind, GeocodeResult
+from placard.geocode.schemas import GeocodeResult
 from placard.geometry import BoundingBox
 
 MAX_RESULT_COUNT = 8

@@ -1,13 +1,5 @@
-from enum import StrEnum
-
+from placard.enums import GeocodeKind
 from placard.schemas import ApiModel, BoundingBoxValues
-
-
-class GeocodeKind(StrEnum):
-    NEIGHBORHOOD = "neighborhood"
-    STREET = "street"
-    ADDRESS = "address"
-    POSTCODE = "postcode"
 
 
 class GeocodeResult(ApiModel):

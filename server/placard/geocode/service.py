@@ -5,12 +5,13 @@ from typing import NamedTuple
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from placard.enums import GeocodeKind
 from placard.geocode.extents import are_boxes_adjacent
 from placard.geocode.matching import Precision, match_candidate
 from placard.geocode.query import Reading, parse_query
 from placard.geocode.repository import Candidate, find_candidates, get_points
 from placard.geocode.results import create_results, locate_point
-from placard.geocode.schemas import GeocodeKind, GeocodeResult
+from placard.geocode.schemas import GeocodeResult
 
 # The number of best matches whose house numbers are read.
 MAX_SHORTLIST_LENGTH = 16

@@ -8,6 +8,7 @@ import msgspec
 import psycopg
 from psycopg.types.json import Json, set_json_dumps
 from sqlalchemy import Connection
+from sqlalchemy.exc import DBAPIError
 
 # A list is sent faster as JSON than as an array. The planner also takes it to be short, and so
 # uses an index even on a table that a first load has filled since its last ANALYZE.
@@ -19,10 +20,19 @@ def bind_values(values: Sequence[str]) -> dict[str, Json]:
     return {"values": Json(values, dumps=msgspec.json.encode)}
 
 
+def format_numbers(values: Sequence[float]) -> str:
+    """Return an array literal, in a fraction of the time that psycopg takes."""
+    return "{" + msgspec.json.encode(values).decode()[1:-1] + "}"
+
+
 @contextmanager
 def open_copy(connection: Connection, statement: str) -> Iterator[psycopg.Copy]:
     driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)
     with driver.cursor() as cursor:
         set_json_dumps(msgspec.json.encode, cursor)
-        with cursor.copy(statement) as copy:
-            yield copy
+        try:
+            with cursor.copy(statement) as copy:
+                yield copy
+        except psycopg.Error as error:
+            # Callers get the same exception classes as from any other statement.
+            raise DBAPIError.instance(statement, None, error, psycopg.Error) from error

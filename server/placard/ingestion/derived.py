@@ -17,10 +17,11 @@ from placard.search.indexer import fetch_place_batches, update_index
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
     written_ids, country = changes.written_ids, AREAS_BY_ID[changes.area_id].country
+    place_batches = list(fetch_place_batches(connection, written_ids))
+    addresses = fetch_addresses(connection, changes.partition_id)
     # A second thread computes the entries while this one waits for the database.
     with ThreadPoolExecutor(1) as executor:
-        search_entries = executor.map(create_entries, fetch_place_batches(connection, written_ids))
-        addresses = fetch_addresses(connection, changes.partition_id)
+        search_entries = executor.map(create_entries, place_batches)
         geocode_entries = executor.submit(create_address_entries, addresses, country)
         refresh_map_points(connection, changes)
         refresh_neighborhoods(connection, changes)

@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import cache, cached_property
 from typing import NamedTuple
 
-from sqlalchemy import Connection, select
+from sqlalchemy import Connection, func, select
 
 from placard.areas.catalog import AreaDefinition
 from placard.geometry import Coordinates
@@ -26,7 +26,7 @@ from placard.models import Place
 # Bounds the memory held for pending writes, whatever the size of the feed.
 BATCH_PLACE_COUNT = 2_000
 # An idle database gets a smaller batch, so that it works while the rest is parsed.
-MIN_BATCH_PLACE_COUNT = 400
+MIN_BATCH_PLACE_COUNT = 1_000
 
 
 class StoredPlace(NamedTuple):
@@ -45,6 +45,11 @@ class Batch(NamedTuple):
     additions: list[PlaceContent]
     updates: dict[str, PlaceContent]
     """By place ID."""
+
+
+def _load_postgis(connection: Connection) -> None:
+    """Make the server process load the library, which delays its first spatial statement."""
+    connection.execute(select(func.postgis_lib_version()))
 
 
 def _fetch_stored_places(connection: Connection, partition_id: str) -> dict[str, StoredPlace]:
@@ -76,7 +81,7 @@ class PartitionSynchronizer:
         # A second thread writes one batch while this one parses and hashes the next. Only that
         # thread uses the connection until the executor has shut down.
         with ThreadPoolExecutor(1) as executor:
-            write = executor.submit(self._writer.create_staging_table)
+            write = executor.submit(_load_postgis, self._connection)
             for record in records:
                 self._apply_or_reject_record(record)
                 size = len(self._batch.additions) + len(self._batch.updates)
@@ -167,5 +172,4 @@ class PartitionSynchronizer:
     def _write_batch(self, batch: Batch) -> None:
         keys = [content.record.source_record_id for content in batch.additions]
         place_ids = allocate_place_ids(self._connection, self._area.publisher.source_id, keys)
-        self._writer.insert_places(dict(zip(place_ids, batch.additions, strict=True)))
-        self._writer.update_places(batch.updates)
+        self._writer.write_places(dict(zip(place_ids, batch.additions, strict=True)), batch.updates)

@@ -6,20 +6,23 @@ from functools import lru_cache
 from typing import Any
 
 from psycopg.types.json import Jsonb
-from sqlalchemy import Connection, TextClause, text
+from sqlalchemy import Connection, func, select, text
 
+from placard.geometry import Coordinates
 from placard.grading.rules import VERDICT_VERSION
-from placard.ingestion.bulk import open_copy
+from placard.ingestion.bulk import VALUES, bind_values, open_copy
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.content import PlaceContent
 from placard.ingestion.records import ComponentScoreRecord
-from placard.neighborhoods.assignment import FIND_NEIGHBORHOOD
+from placard.neighborhoods.assignment import find_neighborhoods
 
 Row = tuple[Any, ...]
 ContentsById = Mapping[str, PlaceContent]
 
 PLACE_COLUMN_TYPES = {
     "id": "text",
+    "area_id": "text",
+    "partition_id": "text",
     "source_record_id": "text",
     "name": "text",
     "alternative_names": "text[]",
@@ -30,15 +33,18 @@ PLACE_COLUMN_TYPES = {
     "postcode": "text",
     "lat": "float8",
     "lng": "float8",
+    "neighborhood_id": "text",
     "source_grade": "text",
     "source_score": "int4",
     "verdict": "text",
+    "verdict_version": "int2",
     "status": "text",
     "inspection_date": "date",
     "component_scores": "jsonb",
     "has_history": "bool",
     "has_violations": "bool",
     "content_digest": "bytea",
+    "updated_at": "timestamptz",
 }
 INSPECTION_COLUMN_TYPES = {
     "place_id": "text",
@@ -51,57 +57,13 @@ INSPECTION_COLUMN_TYPES = {
     "violations": "json",
 }
 
-PLACE_COLUMNS = ", ".join(PLACE_COLUMN_TYPES)
-CREATE_STAGING_TABLE = text(
-    f"""
-    CREATE TEMPORARY TABLE staged ON COMMIT DROP AS SELECT {PLACE_COLUMNS} FROM places WITH NO DATA
-"""
-)
-WRITTEN_COLUMNS = f"{PLACE_COLUMNS}, area_id, partition_id, verdict_version, updated_at"
-STAGED_PLACES = f"""(
-    SELECT *, CAST(:area_id AS text) AS area_id, :partition_id, {VERDICT_VERSION}, now() FROM staged
-)"""
-INSERT_STAGED_PLACES = text(f"""
-    INSERT INTO places ({WRITTEN_COLUMNS}, neighborhood_id)
-    SELECT *, {FIND_NEIGHBORHOOD} FROM {STAGED_PLACES} AS place
-""")
-UPDATE_STAGED_PLACES = text(f"""
-    UPDATE places SET ({WRITTEN_COLUMNS}, neighborhood_id) = ROW(place.*, {FIND_NEIGHBORHOOD})
-    FROM {STAGED_PLACES} AS place WHERE places.id = place.id
-""")
+DELETE_INSPECTIONS = text(f"DELETE FROM inspections WHERE place_id = ANY({VALUES})")
+DELETE_PLACES = text(f"DELETE FROM places WHERE id = ANY({VALUES})")
 
 
 @lru_cache(maxsize=1024)
 def _serialize_component_scores(scores: tuple[ComponentScoreRecord, ...]) -> Jsonb:
     return Jsonb(json.dumps([score._asdict() for score in scores]), dumps=str)
-
-
-def _generate_place_rows(contents: ContentsById) -> Iterator[Row]:
-    for place_id, (record, verdict, status, digest) in contents.items():
-        lat, lng = record.coordinates or (None, None)
-        scores = record.component_scores
-        yield (
-            place_id,
-            record.source_record_id,
-            record.name,
-            list(record.alternative_names),
-            record.category,
-            record.is_food_shop,
-            record.street_address,
-            record.locality,
-            record.postcode,
-            lat,
-            lng,
-            record.source_grade,
-            record.source_score,
-            verdict,
-            status,
-            record.inspection_date,
-            _serialize_component_scores(scores) if scores else None,
-            bool(record.inspections),
-            any(inspection.violations for inspection in record.inspections),
-            digest,
-        )
 
 
 def _generate_inspection_rows(contents: ContentsById) -> Iterator[Row]:
@@ -116,50 +78,67 @@ class PlaceWriter:
     def __init__(self, connection: Connection, partition_id: str, area_id: str) -> None:
         self.changes = PlaceChanges(partition_id, area_id)
         self._connection = connection
+        self._updated_at = connection.scalar(select(func.now()))
 
-    def create_staging_table(self) -> None:
-        """Call this before the first write."""
-        self._connection.execute(CREATE_STAGING_TABLE)
-
-    def insert_places(self, contents: ContentsById) -> None:
+    def write_places(self, additions: ContentsById, updates: ContentsById) -> None:
+        """Insert `additions`, and replace the stored places with the IDs of `updates`."""
+        contents = {**additions, **updates}
         if not contents:
             return
-        # Inspections take the least Python, so they go first, while the next batch is being parsed.
-        self._insert_inspections(contents)
-        self._write_places(INSERT_STAGED_PLACES, contents)
-        self.changes.added_ids.extend(contents)
-
-    def update_places(self, contents: ContentsById) -> None:
-        if not contents:
-            return
-        self._write_places(UPDATE_STAGED_PLACES, contents)
-        self._delete_inspections(list(contents))
-        self._insert_inspections(contents)
-        self.changes.changed_ids.extend(contents)
+        self._delete_rows(list(updates))
+        points = {content.record.coordinates for content in contents.values()}
+        neighborhood_ids = find_neighborhoods(
+            self._connection, self.changes.area_id, list(filter(None, points))
+        )
+        self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
+        self._copy_rows(
+            "places", PLACE_COLUMN_TYPES, self._generate_place_rows(contents, neighborhood_ids)
+        )
+        self.changes.added_ids.extend(additions)
+        self.changes.changed_ids.extend(updates)
 
     def delete_places(self, place_ids: Sequence[str]) -> None:
-        if not place_ids:
-            return
-        self._delete_inspections(place_ids)
-        self._connection.execute(
-            text("DELETE FROM places WHERE id = ANY(:ids)"), {"ids": place_ids}
-        )
+        self._delete_rows(place_ids)
         self.changes.removed_ids.extend(place_ids)
 
-    def _write_places(self, statement: TextClause, contents: ContentsById) -> None:
-        self._copy_rows("staged", PLACE_COLUMN_TYPES, _generate_place_rows(contents))
-        self._connection.execute(
-            statement, {"area_id": self.changes.area_id, "partition_id": self.changes.partition_id}
-        )
-        self._connection.execute(text("TRUNCATE staged"))
+    def _delete_rows(self, place_ids: Sequence[str]) -> None:
+        if place_ids:
+            self._connection.execute(DELETE_INSPECTIONS, bind_values(place_ids))
+            self._connection.execute(DELETE_PLACES, bind_values(place_ids))
 
-    def _insert_inspections(self, contents: ContentsById) -> None:
-        self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
-
-    def _delete_inspections(self, place_ids: Sequence[str]) -> None:
-        self._connection.execute(
-            text("DELETE FROM inspections WHERE place_id = ANY(:ids)"), {"ids": place_ids}
-        )
+    def _generate_place_rows(
+        self, contents: ContentsById, neighborhood_ids: Mapping[Coordinates, str | None]
+    ) -> Iterator[Row]:
+        for place_id, (record, verdict, status, digest) in contents.items():
+            point, scores = record.coordinates, record.component_scores
+            lat, lng = point or (None, None)
+            yield (
+                place_id,
+                self.changes.area_id,
+                self.changes.partition_id,
+                record.source_record_id,
+                record.name,
+                list(record.alternative_names),
+                record.category,
+                record.is_food_shop,
+                record.street_address,
+                record.locality,
+                record.postcode,
+                lat,
+                lng,
+                neighborhood_ids[point] if point else None,
+                record.source_grade,
+                record.source_score,
+                verdict,
+                VERDICT_VERSION,
+                status,
+                record.inspection_date,
+                _serialize_component_scores(scores) if scores else None,
+                bool(record.inspections),
+                any(inspection.violations for inspection in record.inspections),
+                digest,
+                self._updated_at,
+            )
 
     def _copy_rows(
         self, table_name: str, column_types: Mapping[str, str], rows: Iterable[Row]

@@ -1,11 +1,13 @@
 """The assignment of places to neighborhoods, and the verdict counts that follow from it."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 from sqlalchemy import Connection, delete, func, insert, select, text
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.enums import Verdict
+from placard.geometry import Coordinates
+from placard.ingestion.bulk import format_numbers
 from placard.ingestion.changes import PlaceChanges
 from placard.models import Neighborhood, Place
 from placard.neighborhoods.models import NeighborhoodCount, NeighborhoodPart
@@ -33,7 +35,7 @@ INSERT_PARTS = text(f"""
         ) AS cell_y
     WHERE id = ANY(:neighborhood_ids)
 """)
-# An expression on a row named `place`; the loader stores its value with each place that it writes.
+# An expression on a row named `place`.
 # min() makes the choice repeatable for a point on a shared edge or in an overlap.
 FIND_NEIGHBORHOOD = f"""(
     SELECT min(part.neighborhood_id)
@@ -43,6 +45,15 @@ FIND_NEIGHBORHOOD = f"""(
         AND part.area_id = place.area_id
         AND ST_Intersects(part.polygon, ST_Point(place.lng, place.lat, 4326))
 )"""
+SELECT_NEIGHBORHOODS_OF_POINTS = text(f"""
+    SELECT {FIND_NEIGHBORHOOD}
+    FROM (
+        SELECT CAST(:area_id AS text) AS area_id, *
+        FROM unnest(CAST(:lats AS float8[]), CAST(:lngs AS float8[]))
+            WITH ORDINALITY AS point (lat, lng, position)
+    ) AS place
+    ORDER BY place.position
+""")
 ASSIGN_PLACES = text(f"""
     WITH located AS MATERIALIZED (
         SELECT id, {FIND_NEIGHBORHOOD} AS neighborhood_id
@@ -68,6 +79,19 @@ def replace_parts(connection: Connection, area_id: str, neighborhood_ids: list[s
     connection.execute(delete(NeighborhoodPart).where(NeighborhoodPart.area_id == area_id))
     bbox = AREAS_BY_ID[area_id].bbox
     connection.execute(INSERT_PARTS, {"neighborhood_ids": neighborhood_ids, **bbox._asdict()})
+
+
+def find_neighborhoods(
+    connection: Connection, area_id: str, points: Collection[Coordinates]
+) -> dict[Coordinates, str | None]:
+    """Return the ID of the neighborhood that contains each of `points`."""
+    parameters = {
+        "area_id": area_id,
+        "lats": format_numbers([point.lat for point in points]),
+        "lngs": format_numbers([point.lng for point in points]),
+    }
+    neighborhood_ids = connection.scalars(SELECT_NEIGHBORHOODS_OF_POINTS, parameters).all()
+    return dict(zip(points, neighborhood_ids, strict=True))
 
 
 def assign_places(connection: Connection, place_ids: Sequence[str]) -> Sequence[str]:

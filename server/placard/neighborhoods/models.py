@@ -1,4 +1,3 @@
-from geoalchemy2 import Geometry, WKBElement
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,7 +18,6 @@ class NeighborhoodPart(Base):
     neighborhood_id: Mapped[str] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
     area_id: Mapped[str]
-    polygon: Mapped[WKBElement] = mapped_column(Geometry(srid=4326, spatial_index=False))
 
 
 class NeighborhoodCount(Base):

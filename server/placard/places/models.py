@@ -5,8 +5,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from placard.enums import Verdict
 from placard.models import Base, Place
+from placard.spatial_columns import PLACE_LOCATION
 
-PLACE_GEOGRAPHY = func.geography(Place.location)
+PLACE_GEOGRAPHY = func.geography(PLACE_LOCATION)
 MID_AND_COOKED = (Verdict.MID, Verdict.COOKED)
 # Literals, because a generic plan cannot match bound parameters to the predicate of an index.
 IS_MID_OR_COOKED = Place.verdict.in_(

@@ -7,7 +7,8 @@ from placard.models import Area, Inspection, Place
 
 def fetch_rows(engine, model):
     with engine.connect() as connection:
-        return connection.execute(select(model).order_by(*model.__table__.primary_key)).all()
+        table = model.__table__
+        return connection.execute(select(table).order_by(*table.primary_key)).all()
 
 
 def fetch_places(engine):

@@ -33,11 +33,12 @@ KeywordTable = tuple[tuple[re.Pattern[str], BusinessType], ...]
 
 def compile_keywords(*entries: tuple[BusinessType, str]) -> KeywordTable:
     """Compile patterns that match whole words of normalized text. Earlier entries win."""
-    return tuple((re.compile(rf"\b(?:{pattern})\b"), type_) for type_, pattern in entries)
+    # A literal space is found several times faster than a word boundary.
+    return tuple((re.compile(rf" (?:{pattern})\b"), type_) for type_, pattern in entries)
 
 
 def match_keywords(text: str, table: KeywordTable) -> BusinessType | None:
-    normalized_text = normalize_text(text)
+    normalized_text = " " + normalize_text(text)
     for pattern, business_type in table:
         if pattern.search(normalized_text):
             return business_type
