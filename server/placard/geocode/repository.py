@@ -22,7 +22,7 @@ SELECT_CANDIDATES = text("""
             SELECT id FROM geocode_entries
             WHERE key >= prefix AND key < prefix || U&'\\+10FFFF'
                 OR short_key >= prefix AND short_key < prefix || U&'\\+10FFFF'
-            ORDER BY area_id IS DISTINCT FROM :area_id, weight DESC
+            ORDER BY area_id IS DISTINCT FROM :area_id, weight DESC, south, west
             LIMIT 24
         ) match
         UNION
@@ -34,7 +34,7 @@ SELECT_CANDIDATES = text("""
                 (string_to_array(lower(locality), ' ') && CAST(:words AS text[])) IS NOT TRUE,
                 area_id IS DISTINCT FROM :area_id,
                 strpos(:query_key, key) = 0,
-                weight DESC
+                weight DESC, south, west
             LIMIT 40
         ) match
     )) AS candidate (id)

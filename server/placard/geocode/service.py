@@ -101,7 +101,7 @@ def _restrict_to_postcode(hits: list[Hit]) -> list[Hit]:
 
 def _shortlist_hits(hits: list[Hit]) -> list[Hit]:
     """Keep the best hit of each entry, among those that explain the most of the query."""
-    hits.sort(key=lambda hit: (hit.rank, hit.candidate.name))
+    hits.sort(key=lambda hit: (hit.rank, hit.candidate.name, hit.candidate.bbox))
     best_hits: dict[int | str, Hit] = {}
     for hit in hits:
         if hit.rank.unexplained_word_count == hits[0].rank.unexplained_word_count:

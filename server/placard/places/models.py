@@ -1,12 +1,13 @@
 """The spatial indexes behind the map and the nearby list."""
 
-from sqlalchemy import Index, SmallInteger, func, literal_column
+from sqlalchemy import Computed, Index, SmallInteger, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from placard.enums import Verdict
 from placard.models import Base, Place
 from placard.spatial_columns import PLACE_LOCATION
 
+BANDS_PER_DEGREE = 64
 PLACE_GEOGRAPHY = func.geography(PLACE_LOCATION)
 MID_AND_COOKED = (Verdict.MID, Verdict.COOKED)
 # Literals, because a generic plan cannot match bound parameters to the predicate of an index.
@@ -36,7 +37,13 @@ class MapPoint(Base):
     __tablename__ = "map_points"
     __table_args__ = (
         Index(
-            None, "verdict", "level", "lat", "lng", postgresql_include=["priority", "place_count"]
+            None,
+            "verdict",
+            "level",
+            "band",
+            "lng",
+            "lat",
+            postgresql_include=["priority", "place_count"],
         ),
     )
 
@@ -49,3 +56,7 @@ class MapPoint(Base):
     priority: Mapped[int]
     """A hash of the position, which orders the points of one level."""
     place_count: Mapped[int]
+    band: Mapped[int] = mapped_column(
+        SmallInteger, Computed(f"floor(lat * {BANDS_PER_DEGREE})", persisted=True)
+    )
+    """A range of latitudes, within which the index orders the points by longitude."""

@@ -165,3 +165,15 @@ def test_removed_places_do_not_use_up_the_cap(client, engine):
     view = fetch_view(client, CITY)
 
     assert (len(view["places"]), view["truncated"]) == (100, False)
+
+
+@pytest.mark.parametrize("height", [0.004, 0.05, 0.19])
+def test_view_of_any_height_has_exactly_the_places_inside(client, engine, height):
+    records = create_scattered_records(290, spread=height)
+    load_places(engine, "us-nyc", records)
+    south, north = CENTER.lat - height / 2, CENTER.lat + height / 2
+    inside = [record for record in records if south <= record.coordinates.lat <= north]
+
+    view = fetch_view(client, f"-74.2,{south},-73.7,{north}")
+
+    assert get_ids(view) == {f"nyc-{record.source_record_id}" for record in inside}
