@@ -163,6 +163,7 @@ def test_unusable_file_fails(parse_text, text, expected_message):
         (["Retail Park  Elm Lane London"], "Retail Park Elm Lane", "London"),
         (["57 Elm Road Barnet"], "57 Elm Road", "Barnet"),
         (["Museum of London"], "Museum of London", "Barnet"),
+        (["3 Alder Road", "Hadley", "Barnet Barnet"], "3 Alder Road", "Hadley, Barnet"),
         (["5 The Rise", "."], "5 The Rise", "Barnet"),
     ],
 )

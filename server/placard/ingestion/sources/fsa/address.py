@@ -77,6 +77,8 @@ def parse_address(
     if not towns:
         street_address, towns = _split_trailing_town(street_address, authority_name)
     locality = ", ".join(filter(None, map(format_locality, towns)))
+    # Some lines join a post town to a district of the same name.
+    locality = locality.replace(f"{authority_name} {authority_name}", authority_name)
     return Address(street_address, locality or authority_name, postcode)
 
 
