@@ -4,7 +4,7 @@ SQLAlchemy's execution layer and psycopg's translation of named parameters toget
 as long as PostgreSQL does to answer a search.
 """
 
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from typing import Any, cast
 
 import psycopg
@@ -13,14 +13,6 @@ from sqlalchemy.dialects.postgresql.psycopg import dialect
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 DriverRow = tuple[Any, ...]
-
-
-def format_array(values: Collection[str]) -> str:
-    """Return an array literal, in a fraction of the time that psycopg takes.
-
-    No element of `values` may contain a double quote or a backslash.
-    """
-    return '{"' + '","'.join(values) + '"}' if values else "{}"
 
 
 class DriverStatement:

@@ -20,11 +20,6 @@ def bind_values(values: Sequence[str]) -> dict[str, Json]:
     return {"values": Json(values, dumps=msgspec.json.encode)}
 
 
-def format_numbers(values: Sequence[float]) -> str:
-    """Return an array literal, in a fraction of the time that psycopg takes."""
-    return "{" + msgspec.json.encode(values).decode()[1:-1] + "}"
-
-
 @contextmanager
 def open_copy(connection: Connection, statement: str) -> Iterator[psycopg.Copy]:
     driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)

@@ -14,9 +14,5 @@ class PlaceChanges:
     """Places already deleted from `places`."""
 
     @property
-    def written_ids(self) -> list[str]:
-        return self.changed_ids + self.added_ids
-
-    @property
     def change_count(self) -> int:
         return len(self.added_ids) + len(self.changed_ids) + len(self.removed_ids)

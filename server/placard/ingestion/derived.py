@@ -16,7 +16,9 @@ from placard.search.indexer import fetch_place_batches, update_index
 
 def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
     """Run in the transaction of a load that changed something, after its places are written."""
-    written_ids, country = changes.written_ids, AREAS_BY_ID[changes.area_id].country
+    written_ids = changes.changed_ids + changes.added_ids
+    obsolete_ids = changes.changed_ids + changes.removed_ids
+    country = AREAS_BY_ID[changes.area_id].country
     place_batches = list(fetch_place_batches(connection, written_ids))
     addresses = fetch_addresses(connection, changes.partition_id)
     # A second thread computes the entries while this one waits for the database.
@@ -25,6 +27,5 @@ def refresh_derived_data(connection: Connection, changes: PlaceChanges) -> None:
         geocode_entries = executor.submit(create_address_entries, addresses, country)
         refresh_map_points(connection, changes)
         refresh_neighborhoods(connection, changes)
-        obsolete_ids = changes.changed_ids + changes.removed_ids
         update_index(connection, obsolete_ids, written_ids, search_entries)
     replace_address_entries(connection, changes, geocode_entries.result())

@@ -25,8 +25,6 @@ from placard.models import Place
 
 # Bounds the memory held for pending writes, whatever the size of the feed.
 BATCH_PLACE_COUNT = 2_000
-# An idle database gets a smaller batch, so that it works while the rest is parsed.
-MIN_BATCH_PLACE_COUNT = 1_000
 
 
 class StoredPlace(NamedTuple):
@@ -84,8 +82,7 @@ class PartitionSynchronizer:
             write = executor.submit(_load_postgis, self._connection)
             for record in records:
                 self._apply_or_reject_record(record)
-                size = len(self._batch.additions) + len(self._batch.updates)
-                if size >= BATCH_PLACE_COUNT or (size >= MIN_BATCH_PLACE_COUNT and write.done()):
+                if len(self._batch.additions) + len(self._batch.updates) >= BATCH_PLACE_COUNT:
                     write.result()
                     write = executor.submit(self._write_batch, self._batch)
                     self._batch = Batch([], {})

@@ -5,9 +5,9 @@ from collections.abc import Collection, Sequence
 from sqlalchemy import Connection, delete, func, insert, select, text
 
 from placard.areas.catalog import AREAS_BY_ID
+from placard.array_literals import format_array
 from placard.enums import Verdict
 from placard.geometry import Coordinates
-from placard.ingestion.bulk import format_numbers
 from placard.ingestion.changes import PlaceChanges
 from placard.models import Neighborhood, Place
 from placard.neighborhoods.models import NeighborhoodCount, NeighborhoodPart
@@ -87,8 +87,8 @@ def find_neighborhoods(
     """Return the ID of the neighborhood that contains each of `points`."""
     parameters = {
         "area_id": area_id,
-        "lats": format_numbers([point.lat for point in points]),
-        "lngs": format_numbers([point.lng for point in points]),
+        "lats": format_array([str(point.lat) for point in points]),
+        "lngs": format_array([str(point.lng) for point in points]),
     }
     neighborhood_ids = connection.scalars(SELECT_NEIGHBORHOODS_OF_POINTS, parameters).all()
     return dict(zip(points, neighborhood_ids, strict=True))

@@ -8,7 +8,8 @@ from operator import itemgetter
 from sqlalchemy import Double, Integer, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from placard.driver import DriverRow, DriverStatement, format_array
+from placard.array_literals import format_array
+from placard.driver import DriverRow, DriverStatement
 from placard.enums import Verdict
 from placard.geometry import BoundingBox
 from placard.models import Place

@@ -7,7 +7,8 @@ from typing import Any
 from sqlalchemy import ColumnElement, Double, Integer, any_, bindparam, false, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from placard.driver import DriverRow, DriverStatement, format_array
+from placard.array_literals import format_array
+from placard.driver import DriverRow, DriverStatement
 from placard.enums import Verdict
 from placard.geometry import Coordinates
 from placard.models import Place

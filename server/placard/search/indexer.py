@@ -1,10 +1,9 @@
 """The incremental maintenance of the search index."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 
-from sqlalchemy import Connection, Engine, text
+from sqlalchemy import Connection, text
 
 from placard.ingestion.bulk import VALUES, bind_values, open_copy
 from placard.search.entries import PLACE_COLUMNS, Entry, create_entries
@@ -76,21 +75,8 @@ def update_index(
     words: set[str] = set()
     for entries in entry_batches:
         words |= _insert_entries(connection, entries)
-    # Index maintenance is not transactional, so another connection can do it meanwhile.
-    with ThreadPoolExecutor(1) as executor:
-        merge = executor.submit(_merge_pending_terms, connection.engine)
-        _update_shared_tables(connection, current_ids, obsolete_names, words)
-    merge.result()
+    connection.execute(MERGE_PENDING_TERMS)
 
-
-def _merge_pending_terms(engine: Engine) -> None:
-    with engine.begin() as connection:
-        connection.execute(MERGE_PENDING_TERMS)
-
-
-def _update_shared_tables(
-    connection: Connection, current_ids: Sequence[str], obsolete_names: list[str], words: set[str]
-) -> None:
     # Names and words are shared by all partitions, whose loads may run concurrently.
     connection.execute(LOCK_SHARED_TABLES)
     connection.execute(INSERT_WORDS, bind_values(sorted(words)))
@@ -106,5 +92,5 @@ def _insert_entries(connection: Connection, entries: Sequence[Entry]) -> set[str
     with open_copy(connection, COPY_ENTRIES) as copy:
         for entry in entries:
             copy.write_row(entry)
-        words = set(" ".join([entry.words for entry in entries]).split())
+    words = set(" ".join([entry.words for entry in entries]).split())
     return {word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()}

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Mapping, Sequence
 from typing import Any, NamedTuple
 
-from placard.driver import format_array
+from placard.array_literals import format_array
 from placard.search.words import (
     HEAD_LENGTH,
     TERM_LENGTH,

@@ -55,9 +55,10 @@ def get_key_term(prefix: str) -> str:
 
 def format_key_terms(name: str) -> str:
     """Return the terms of the normalized `name` as a key, with and without a leading "the"."""
-    terms = _format_head_terms(name.replace(" ", "")[:LONG_TERM_LENGTH])
+    key = name.replace(" ", "")
+    terms = _format_head_terms(key[:LONG_TERM_LENGTH])
     if name.startswith("the "):
-        terms += " " + _format_head_terms(name.replace(" ", "")[3 : 3 + LONG_TERM_LENGTH])
+        terms += " " + _format_head_terms(key.removeprefix("the")[:LONG_TERM_LENGTH])
     return terms
 
 

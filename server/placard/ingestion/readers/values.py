@@ -96,7 +96,7 @@ def format_locality(text: str) -> str | None:
 
 def select_alternative_names(name: str, *candidates: str) -> tuple[str, ...]:
     """Return the distinct, non-empty `candidates` that differ from `name`, in sorted order."""
-    if candidates in ((name,), ("",)):
+    if candidates == (name,):
         return ()
     names_by_folded_name = {text.casefold(): text for text in sorted(map(clean_text, candidates))}
     return tuple(

@@ -4,7 +4,6 @@ import html
 import re
 from collections.abc import Iterator
 from datetime import date
-from functools import lru_cache
 from pathlib import Path
 from typing import NamedTuple
 
@@ -42,7 +41,7 @@ HTML_ENTITY = re.compile(r"&#?\w+;")
 STATE_AND_ZIP_CODE = re.compile(r"(?: ?, ?TX| TX(?= \d{5})|,(?= \d{5}))(?:,? \d{5}(?:-\d*)?)?$")
 # No delimiter precedes the town, so only a known one can be split off.
 TOWN = re.compile(
-    r" (Austin|Bee Caves?|Briarcliff|Buda|Cedar Park|Creedmoor|Del Valle|Dripping Springs|Elgin"
+    r",? (Austin|Bee Caves?|Briarcliff|Buda|Cedar Park|Creedmoor|Del Valle|Dripping Springs|Elgin"
     r"|Hutto|Jonestown|Lago Vista|Lakeway|Leander|Manchaca|Manor|Marble Falls|Mustang Ridge"
     r"|Pflugerville|Rollingwood|Round Rock|Spicewood|Sunset Valley|The Hills|Travis County|Volente"
     r"|West ?Lake Hills)$",
@@ -50,17 +49,15 @@ TOWN = re.compile(
 )
 
 
-class Outcome(NamedTuple):
+class Visit(NamedTuple):
     """The field order is the sort order: on one date a follow-up wins, then the lower score."""
 
+    date: date
     is_scored: bool
     is_follow_up: bool
     negated_score: int
     type: str
-
-
-Visit = tuple[date, Outcome, Row]
-"""The last element holds the values of `PLACE_COLUMNS`."""
+    place_values: Row
 
 
 def download_files(client: httpx.Client, directory: Path) -> None:
@@ -80,29 +77,25 @@ def _parse_visit(row: Row) -> Visit:
     _, date_text, score_text, type_text = row[: len(VISIT_COLUMNS)]
     place_values = row[len(VISIT_COLUMNS) :]
     parse_required_text(place_values[0], "name")
-    return parse_date(date_text), _parse_outcome(score_text, type_text), place_values
-
-
-@lru_cache(maxsize=1024)
-def _parse_outcome(score_text: str, type_text: str) -> Outcome:
     # Zero is a placeholder for a visit without a score.
     score = parse_score(score_text) or 0
     visit_type = clean_text(type_text).capitalize()
-    return Outcome(score != 0, visit_type.startswith("Follow"), -score, visit_type)
+    is_follow_up = visit_type.startswith("Follow")
+    return Visit(parse_date(date_text), score != 0, is_follow_up, -score, visit_type, place_values)
 
 
 def _create_place(facility_id: str, visits: list[Visit]) -> PlaceRecord | None:
-    _, _, (raw_name, address, zip_code, lat, lng) = visits[0]
+    raw_name, address, zip_code, lat, lng = visits[0].place_values
     published_name = clean_text(HTML_ENTITY.sub(lambda match: html.unescape(match[0]), raw_name))
     name = NAME_PREFIX.sub("", published_name) or published_name
     business_type = infer_type_from_name(name)
     if OUT_OF_BUSINESS.search(name) or business_type is BusinessType.NON_PUBLIC:
         return None
     inspections = tuple(
-        [
-            InspectionRecord(day, visit_type or None, None, -negated_score or None, None, None)
-            for day, (_, _, negated_score, visit_type), _ in visits
-        ]
+        InspectionRecord(
+            visit.date, visit.type or None, None, -visit.negated_score or None, None, None
+        )
+        for visit in visits
     )
     current = next((inspection for inspection in inspections if inspection.score), None)
     street_address, locality = _split_address(address)
@@ -125,7 +118,7 @@ def _create_place(facility_id: str, visits: list[Visit]) -> PlaceRecord | None:
 def _split_address(text: str) -> tuple[str, str | None]:
     street_address = STATE_AND_ZIP_CODE.sub("", clean_text(text))
     if match := TOWN.search(street_address):
-        return street_address[: match.start()].removesuffix(","), format_locality(match[1])
+        return street_address[: match.start()], format_locality(match[1])
     return street_address, None
 
 
