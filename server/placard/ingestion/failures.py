@@ -3,7 +3,6 @@
 import logging
 from concurrent.futures import BrokenExecutor
 
-import httpx
 import psycopg
 from pydantic import ValidationError
 from sqlalchemy.exc import ArgumentError, DBAPIError
@@ -33,7 +32,5 @@ def describe_failure(error: BaseException) -> str:
             return str(error)
         case BrokenExecutor():
             return "a worker process was terminated during a load"
-        case httpx.HTTPError():
-            return f"{type(error).__name__}: {error}"
     logger.error("Unexpected error", exc_info=error)
     return f"unexpected {type(error).__name__}: {error}"

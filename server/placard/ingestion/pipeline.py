@@ -4,7 +4,6 @@ import time
 from collections import deque
 from collections.abc import Callable, Iterator
 from concurrent.futures import BrokenExecutor, Executor, ThreadPoolExecutor
-from contextlib import ExitStack
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
@@ -12,17 +11,16 @@ from statistics import fmean
 from tempfile import TemporaryDirectory
 from threading import Lock
 
-import httpx
 from sqlalchemy import Connection, Engine
 
 from placard.ingestion import runs
-from placard.ingestion.clients.http import create_http_client
 from placard.ingestion.failures import describe_failure
 from placard.ingestion.locking import lock_source
+from placard.ingestion.origin import Origin, open_origin
 from placard.ingestion.planner_statistics import analyze_tables
 from placard.ingestion.records import ParseReport, PlaceRecord
 from placard.ingestion.results import PartitionFailure, SourceResult
-from placard.ingestion.source import FeedError, Partition, Source
+from placard.ingestion.source import FeedClient, FeedError, Partition, Source
 from placard.ingestion.workers import (
     WORKER_PROCESS_COUNT,
     LoadOutcome,
@@ -58,9 +56,10 @@ def ingest_source(engine: Engine, source: Source, options: IngestOptions) -> Sou
     partitions = _select_partitions(source, options.input_directory)
     result = SourceResult(source.id, absent_count=len(source.partitions) - len(partitions))
     start_time = time.monotonic()
-    with lock_source(engine, source.id) as connection, ExitStack() as stack:
-        # Creating a client takes 0.1 s, in which it loads the certificate authorities.
-        origin = options.input_directory or stack.enter_context(create_http_client())
+    with (
+        lock_source(engine, source.id) as connection,
+        open_origin(options.input_directory) as origin,
+    ):
         _SourceJob(connection, origin, partitions, options, result).run()
         result.duration_seconds = time.monotonic() - start_time
         _finish_run(connection, partitions, result)
@@ -98,7 +97,7 @@ class _SourceJob:
     def __init__(
         self,
         connection: Connection,
-        origin: Path | httpx.Client,
+        origin: Origin,
         partitions: list[Partition],
         options: IngestOptions,
         result: SourceResult,
@@ -155,7 +154,7 @@ class _SourceJob:
         self._report_progress(partition.id, 1, "finished")
 
     def _download_and_load(
-        self, partition: Partition, client: httpx.Client, load: LoadFunction
+        self, partition: Partition, client: FeedClient, load: LoadFunction
     ) -> None:
         self._report_progress(partition.id, 0, "downloading")
         # Read before the download: a publication in between then causes a reload, never a skip.

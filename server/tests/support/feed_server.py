@@ -5,7 +5,7 @@ import json
 import httpx
 from werkzeug import Response
 
-from placard.ingestion.clients.http import create_http_client
+from placard.ingestion.clients.retrying import create_http_client
 
 
 class LoopbackTransport(httpx.HTTPTransport):

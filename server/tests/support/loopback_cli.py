@@ -3,10 +3,10 @@
 import sys
 
 from placard.cli import app
-from placard.ingestion import pipeline
-from placard.ingestion.clients.http import create_http_client
+from placard.ingestion.clients import retrying
+from placard.ingestion.clients.retrying import create_http_client
 from tests.support.feed_server import LoopbackTransport
 
 if __name__ == "__main__":
-    pipeline.create_http_client = lambda: create_http_client(LoopbackTransport(int(sys.argv[1])))
+    retrying.create_http_client = lambda: create_http_client(LoopbackTransport(int(sys.argv[1])))
     app(sys.argv[2:])

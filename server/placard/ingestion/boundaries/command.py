@@ -11,8 +11,8 @@ from placard.areas.catalog import AREAS_BY_ID
 from placard.config import Settings
 from placard.ingestion.boundaries.layers import BoundarySettings, Layer, define_layers
 from placard.ingestion.boundaries.pipeline import find_layer_file, ingest_area_boundaries
-from placard.ingestion.clients.http import create_http_client
 from placard.ingestion.failures import describe_failure
+from placard.ingestion.origin import open_origin
 from placard.job_engine import create_job_engine
 
 
@@ -40,9 +40,9 @@ def ingest_boundaries(
         raise typer.BadParameter(describe_failure(error)) from error
     layers_by_area = _select_layers(all_layers, input_directory)
     has_failure = False
-    with create_http_client() as client:
+    with open_origin(input_directory) as origin:
         for area_id, layers in layers_by_area.items():
-            area, origin = AREAS_BY_ID[area_id], input_directory or client
+            area = AREAS_BY_ID[area_id]
             try:
                 load = ingest_area_boundaries(
                     engine, area, layers, origin, allow_shrink=allow_shrink

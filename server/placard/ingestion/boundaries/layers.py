@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from functools import partial
 from typing import Any
 
-import httpx
 from pydantic import Field
 from pydantic_settings import BaseSettings
 
@@ -15,6 +14,7 @@ from placard.ingestion.clients import arcgis
 from placard.ingestion.clients.http import fetch_json
 from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.json_document import validate_structure
+from placard.ingestion.source import FeedClient
 
 Feature = dict[str, Any]
 
@@ -52,7 +52,7 @@ class BoundarySettings(BaseSettings):
 class Layer:
     file_prefix: str
     """In an input directory, the layer is the file `<file_prefix>*.geojson`."""
-    fetch_features: Callable[[httpx.Client], list[Feature]]
+    fetch_features: Callable[[FeedClient], list[Feature]]
     read_name: Callable[[names.Properties], names.PublishedName]
     excluded_names: frozenset[str] = frozenset()
     min_place_count: int = 0
@@ -60,7 +60,7 @@ class Layer:
 
 
 def _fetch_arcgis_features(
-    layer_url: str, where: str, client: httpx.Client, order_by: str = "OBJECTID"
+    layer_url: str, where: str, client: FeedClient, order_by: str = "OBJECTID"
 ) -> list[Feature]:
     return arcgis.fetch_features(
         client,
@@ -72,7 +72,7 @@ def _fetch_arcgis_features(
     )
 
 
-def _fetch_census_features(state_code: str, client: httpx.Client) -> list[Feature]:
+def _fetch_census_features(state_code: str, client: FeedClient) -> list[Feature]:
     where = f"STATE='{state_code}'"
     return [
         feature
@@ -81,7 +81,7 @@ def _fetch_census_features(state_code: str, client: httpx.Client) -> list[Featur
     ]
 
 
-def _fetch_boston_features(client: httpx.Client) -> list[Feature]:
+def _fetch_boston_features(client: FeedClient) -> list[Feature]:
     document = fetch_json(client, BOSTON_URL)
     with validate_structure(BOSTON_URL):
         return list(document["features"])

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from pathlib import Path
 
-import httpx
 from sqlalchemy import Engine
 
 from placard.areas.catalog import AreaDefinition
@@ -11,6 +10,7 @@ from placard.ingestion.boundaries.layers import Feature, Layer
 from placard.ingestion.boundaries.loader import BoundaryLoad, load_neighborhoods
 from placard.ingestion.boundaries.records import create_records
 from placard.ingestion.locking import lock_source
+from placard.ingestion.origin import Origin
 from placard.ingestion.readers.json_document import read_json_file, validate_structure
 from placard.ingestion.source import FeedError
 
@@ -19,7 +19,7 @@ def ingest_area_boundaries(
     engine: Engine,
     area: AreaDefinition,
     layers: Sequence[Layer],
-    origin: httpx.Client | Path,
+    origin: Origin,
     *,
     allow_shrink: bool = False,
 ) -> BoundaryLoad:

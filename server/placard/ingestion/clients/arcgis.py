@@ -4,22 +4,16 @@ from collections.abc import Iterable, Mapping
 from pathlib import Path
 from typing import Any
 
-import httpx
-
-from placard.ingestion.clients.http import (
-    QueryParameters,
-    download_file,
-    fetch_json,
-)
+from placard.ingestion.clients.http import download_file, fetch_json
 from placard.ingestion.readers.json_document import validate_structure
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError, QueryParameters
 
 PORTAL_URL = "https://www.arcgis.com/sharing/rest"
 MAX_ERROR_BODY_BYTES = 4096
 
 
 def fetch_features(
-    client: httpx.Client,
+    client: FeedClient,
     layer_url: str,
     *,
     where: str = "1=1",
@@ -56,11 +50,11 @@ def fetch_features(
     return features
 
 
-def fetch_item(client: httpx.Client, item_id: str) -> Mapping[str, Any]:
+def fetch_item(client: FeedClient, item_id: str) -> Mapping[str, Any]:
     return _fetch_document(client, f"{PORTAL_URL}/content/items/{item_id}", {"f": "json"})
 
 
-def search_items(client: httpx.Client, query: str) -> list[Mapping[str, Any]]:
+def search_items(client: FeedClient, query: str) -> list[Mapping[str, Any]]:
     """Return the items that match `query`, most recently modified first."""
     url = f"{PORTAL_URL}/search"
     params = {"f": "json", "q": query, "sortField": "modified", "sortOrder": "desc"}
@@ -69,7 +63,7 @@ def search_items(client: httpx.Client, query: str) -> list[Mapping[str, Any]]:
         return list(document["results"])
 
 
-def download_item_data(client: httpx.Client, item_id: str, output_path: Path) -> None:
+def download_item_data(client: FeedClient, item_id: str, output_path: Path) -> None:
     url = f"{PORTAL_URL}/content/items/{item_id}/data"
     download_file(client, url, output_path)
     with output_path.open(encoding="utf-8", errors="replace") as file:
@@ -78,7 +72,7 @@ def download_item_data(client: httpx.Client, item_id: str, output_path: Path) ->
         raise FeedError(f"{url}: ArcGIS error: {beginning}")
 
 
-def _fetch_feature_count(client: httpx.Client, url: str, where: str) -> int:
+def _fetch_feature_count(client: FeedClient, url: str, where: str) -> int:
     document = _fetch_document(
         client, url, {"where": where, "returnCountOnly": "true", "f": "json"}
     )
@@ -89,7 +83,7 @@ def _fetch_feature_count(client: httpx.Client, url: str, where: str) -> int:
     return feature_count
 
 
-def _fetch_document(client: httpx.Client, url: str, params: QueryParameters) -> Mapping[str, Any]:
+def _fetch_document(client: FeedClient, url: str, params: QueryParameters) -> Mapping[str, Any]:
     document: Mapping[str, Any] = fetch_json(client, url, params=params)
     with validate_structure(url):
         # ArcGIS reports failures with status 200.

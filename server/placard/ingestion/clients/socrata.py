@@ -6,18 +6,13 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any, BinaryIO
 
-import httpx
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
-from placard.ingestion.clients.http import (
-    QueryParameters,
-    download_file,
-    fetch_json,
-)
+from placard.ingestion.clients.http import download_file, fetch_json
 from placard.ingestion.readers.csv_table import count_csv_rows
 from placard.ingestion.readers.json_document import validate_structure
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError, QueryParameters
 
 REPLICA_VERSION_HEADER = "X-SODA2-Truth-Last-Modified"
 
@@ -33,13 +28,13 @@ class SocrataDataset:
     id: str
     page_size: int = 50_000
 
-    def fetch_version(self, client: httpx.Client) -> str:
+    def fetch_version(self, client: FeedClient) -> str:
         url = f"https://{self.host}/api/views/{self.id}.json"
         metadata = fetch_json(client, url, headers=_get_headers())
         with validate_structure(url):
             return str(metadata["rowsUpdatedAt"])
 
-    def download_csv(self, client: httpx.Client, output_path: Path) -> None:
+    def download_csv(self, client: FeedClient, output_path: Path) -> None:
         """Write all pages as one CSV file. Raise `FeedError` unless they form one publication."""
         version = self.fetch_version(client)
         expected_row_count = self._fetch_row_count(client)
@@ -53,7 +48,7 @@ class SocrataDataset:
                     f"expected {expected_row_count} rows, found {actual_row_count}"
                 )
 
-    def fetch_features(self, client: httpx.Client) -> list[dict[str, Any]]:
+    def fetch_features(self, client: FeedClient) -> list[dict[str, Any]]:
         """Return every row as a GeoJSON feature."""
         url = self._get_resource_url("geojson")
         features: list[dict[str, Any]] = []
@@ -65,7 +60,7 @@ class SocrataDataset:
                 if len(page["features"]) < self.page_size:
                     return features
 
-    def _fetch_row_count(self, client: httpx.Client) -> int:
+    def _fetch_row_count(self, client: FeedClient) -> int:
         url = self._get_resource_url("json")
         rows = fetch_json(client, url, params={"$select": "count(*)"}, headers=_get_headers())
         with validate_structure(url):
@@ -76,7 +71,7 @@ class SocrataDataset:
             raise FeedError(f"data set {self.id} has no records")
         return row_count
 
-    def _download_pages(self, client: httpx.Client, output: BinaryIO, row_count: int) -> int:
+    def _download_pages(self, client: FeedClient, output: BinaryIO, row_count: int) -> int:
         received_row_count = 0
         page_signatures = set()
         with TemporaryDirectory() as page_directory:

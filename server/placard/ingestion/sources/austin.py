@@ -7,8 +7,6 @@ from datetime import date
 from pathlib import Path
 from typing import NamedTuple
 
-import httpx
-
 from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_file
 from placard.ingestion.readers.rejections import RejectedRows
@@ -24,6 +22,7 @@ from placard.ingestion.readers.values import (
 )
 from placard.ingestion.readers.visit_rows import group_visit_rows
 from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord
+from placard.ingestion.source import FeedClient
 from placard.ingestion.sources.business_types import BusinessType, infer_type_from_name
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source
 
@@ -60,7 +59,7 @@ class Visit(NamedTuple):
     place_values: Row
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     DATASET.download_csv(client, directory / INSPECTIONS_FILE_NAME)
 
 

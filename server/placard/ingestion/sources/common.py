@@ -5,11 +5,9 @@ from datetime import date
 from pathlib import Path
 from typing import TypeVar
 
-import httpx
-
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.records import ParseReport, PlaceRecord
-from placard.ingestion.source import Partition, Source
+from placard.ingestion.source import FeedClient, Partition, Source
 
 INSPECTIONS_FILE_NAME = "inspections.csv"
 
@@ -23,8 +21,8 @@ def create_us_source(
     cron_expression: str,
     time_zone: str,
     file_names: tuple[str, ...] = (INSPECTIONS_FILE_NAME,),
-    fetch_version: Callable[[httpx.Client], str | None],
-    download: Callable[[httpx.Client, Path], None],
+    fetch_version: Callable[[FeedClient], str | None],
+    download: Callable[[FeedClient, Path], None],
     parse: Callable[[Path, ParseReport], Iterable[PlaceRecord]],
 ) -> Source:
     """Return a source that loads as one partition into the area `us-<source_id>`."""

@@ -12,6 +12,7 @@ from typer.testing import CliRunner
 
 from dev.sample_feeds.generator import write_sample_feeds
 from placard.cli import app
+from placard.ingestion.clients import retrying
 from placard.ingestion.sources import king_county
 from tests.support.feed_server import create_loopback_client
 from tests.support.portal import Portal
@@ -33,9 +34,10 @@ def portal(httpserver, feed_directory):
 def run_placard(settings, engine, httpserver, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", settings.database_url)
     monkeypatch.setattr(
-        "placard.ingestion.pipeline.create_http_client", lambda: create_loopback_client(httpserver)
+        "placard.ingestion.clients.retrying.create_http_client",
+        lambda: create_loopback_client(httpserver),
     )
-    monkeypatch.setattr("placard.ingestion.clients.http.INITIAL_BACKOFF_SECONDS", 0)
+    monkeypatch.setattr(retrying, "INITIAL_BACKOFF_SECONDS", 0)
     monkeypatch.setattr(king_county, "DATASET", replace(king_county.DATASET, page_size=1000))
     return lambda *arguments: CliRunner().invoke(
         app, [*map(str, arguments)], catch_exceptions=False

@@ -4,24 +4,22 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
-import httpx
-
-from placard.ingestion.clients.http import QueryParameters, download_file, fetch_json
+from placard.ingestion.clients.http import download_file, fetch_json
 from placard.ingestion.readers.csv_table import count_csv_rows
 from placard.ingestion.readers.json_document import validate_structure
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError, QueryParameters
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME
 
 API_URL = "https://data.boston.gov/api/3/action"
 RESOURCE_ID = "4582bec6-2b4f-4f9e-bc55-cbaa73117f4c"
 
 
-def fetch_version(client: httpx.Client) -> str:
+def fetch_version(client: FeedClient) -> str:
     resource = _call_action(client, "resource_show", {"id": RESOURCE_ID})
     return f"{resource.get('last_modified')} {resource.get('url')}"
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     # The file name changes with each publication, so the URL is never stored.
     resource = _call_action(client, "resource_show", {"id": RESOURCE_ID})
     search = _call_action(client, "datastore_search", {"resource_id": RESOURCE_ID, "limit": 0})
@@ -38,7 +36,7 @@ def download_files(client: httpx.Client, directory: Path) -> None:
         )
 
 
-def _call_action(client: httpx.Client, action: str, params: QueryParameters) -> Mapping[str, Any]:
+def _call_action(client: FeedClient, action: str, params: QueryParameters) -> Mapping[str, Any]:
     url = f"{API_URL}/{action}"
     response = fetch_json(client, url, params=params)
     with validate_structure(url):

@@ -3,8 +3,6 @@
 from collections.abc import Iterator, Sequence
 from pathlib import Path
 
-import httpx
-
 from placard.grading.passfail import CHICAGO_RULES
 from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.rejections import RejectedRows
@@ -16,6 +14,7 @@ from placard.ingestion.readers.values import (
     select_alternative_names,
 )
 from placard.ingestion.records import ParseReport, PlaceRecord
+from placard.ingestion.source import FeedClient
 from placard.ingestion.sources.business_types import BusinessType
 from placard.ingestion.sources.chicago.facility_types import get_business_type
 from placard.ingestion.sources.chicago.licenses import (
@@ -32,7 +31,7 @@ from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_so
 DATASET = SocrataDataset("data.cityofchicago.org", "4ijn-s7e5")
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     DATASET.download_csv(client, directory / INSPECTIONS_FILE_NAME)
 
 

@@ -3,12 +3,10 @@
 from functools import partial
 from pathlib import Path
 
-import httpx
-
 from placard.ingestion.clients.http import download_file, fetch_json
 from placard.ingestion.readers.json_document import validate_structure
 from placard.ingestion.records import ParseReport, PlaceRecord
-from placard.ingestion.source import FeedError, Partition, Source
+from placard.ingestion.source import FeedClient, FeedError, Partition, Source
 from placard.ingestion.sources.fsa.authorities import AUTHORITIES_BY_AREA_ID, Authority
 from placard.ingestion.sources.fsa.parser import parse_authority_file
 
@@ -27,7 +25,7 @@ def _parse_directory(
 def _create_partition(area_id: str, authority: Authority) -> Partition:
     file_name = f"FHRS{authority.code}en-GB.json"
 
-    def fetch_version(client: httpx.Client) -> str | None:
+    def fetch_version(client: FeedClient) -> str | None:
         url = f"{AUTHORITY_URL}/{authority.api_id}"
         try:
             details = fetch_json(client, url, headers=API_HEADERS)
@@ -38,7 +36,7 @@ def _create_partition(area_id: str, authority: Authority) -> Partition:
             return None
         return published_at
 
-    def download(client: httpx.Client, directory: Path) -> None:
+    def download(client: FeedClient, directory: Path) -> None:
         url = f"{FILE_URL}/{file_name}"
         download_file(client, url, directory / file_name, max_bytes=MAX_FILE_BYTES)
 

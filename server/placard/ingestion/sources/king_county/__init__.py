@@ -4,8 +4,6 @@ from collections import Counter
 from collections.abc import Iterator, Mapping
 from pathlib import Path
 
-import httpx
-
 from placard.geometry import Coordinates
 from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.csv_table import read_csv_file
@@ -22,6 +20,7 @@ from placard.ingestion.readers.violation_rows import (
     group_violation_rows,
 )
 from placard.ingestion.records import ParseReport, PlaceRecord
+from placard.ingestion.source import FeedClient
 from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source, look_up_value
 from placard.ingestion.sources.king_county.locations import (
@@ -82,7 +81,7 @@ BUSINESS_TYPES = {
 LOCALITY_SPELLINGS = {"Seatac": "SeaTac", "Sea Tac": "SeaTac", "Vashon Island": "Vashon"}
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     DATASET.download_csv(client, directory / INSPECTIONS_FILE_NAME)
     download_locations(client, directory)
 

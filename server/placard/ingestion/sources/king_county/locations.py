@@ -2,8 +2,6 @@
 
 from pathlib import Path
 
-import httpx
-
 from placard.geometry import Coordinates
 from placard.ingestion.clients.arcgis import fetch_features
 from placard.ingestion.readers.json_document import (
@@ -11,7 +9,7 @@ from placard.ingestion.readers.json_document import (
     write_features_file,
 )
 from placard.ingestion.readers.values import parse_coordinates
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError
 
 LOCATIONS_FILE_NAME = "locations.json"
 LAYER_URL = (
@@ -21,7 +19,7 @@ LAYER_URL = (
 ID_FIELD = "Business_Record_ID"
 
 
-def download_locations(client: httpx.Client, directory: Path) -> None:
+def download_locations(client: FeedClient, directory: Path) -> None:
     features = fetch_features(client, LAYER_URL, fields=[ID_FIELD], page_size=2000)
     write_features_file(directory / LOCATIONS_FILE_NAME, features)
 

@@ -6,8 +6,6 @@ from datetime import date
 from pathlib import Path
 from typing import NamedTuple
 
-import httpx
-
 from placard.geometry import Coordinates
 from placard.ingestion.clients.http import download_file, fetch_headers
 from placard.ingestion.readers.csv_table import CsvLayout
@@ -25,7 +23,7 @@ from placard.ingestion.readers.values import (
 )
 from placard.ingestion.readers.zip_archive import read_zipped_csv
 from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError
 from placard.ingestion.sources.business_types import BusinessType, refine_eatery_type
 from placard.ingestion.sources.common import add_unique_place, create_us_source, look_up_value
 from placard.ingestion.sources.las_vegas.inspections import (
@@ -76,7 +74,7 @@ class Card(NamedTuple):
 LAYOUT = CsvLayout(Establishment._fields, has_quoting=False, realign_row=realign_establishment_row)
 
 
-def fetch_version(client: httpx.Client) -> str | None:
+def fetch_version(client: FeedClient) -> str | None:
     try:
         last_modified: str | None = fetch_headers(client, ARCHIVE_URL).get("Last-Modified")
     except FeedError:
@@ -85,7 +83,7 @@ def fetch_version(client: httpx.Client) -> str | None:
     return last_modified
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     download_file(client, ARCHIVE_URL, directory / ARCHIVE_FILE_NAME, max_bytes=MAX_ARCHIVE_BYTES)
 
 

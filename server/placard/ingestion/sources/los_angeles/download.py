@@ -5,14 +5,12 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
 
-import httpx
-
 from placard.ingestion.clients import arcgis
 from placard.ingestion.readers.csv_table import CsvLayout, read_csv_file
 from placard.ingestion.readers.json_document import validate_structure, write_features_file
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.records import ParseReport
-from placard.ingestion.source import FeedError
+from placard.ingestion.source import FeedClient, FeedError
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME
 from placard.text import collapse_whitespace
 
@@ -33,14 +31,14 @@ INVENTORY_CSV_LAYOUT = CsvLayout(
 )
 
 
-def fetch_version(client: httpx.Client) -> str:
+def fetch_version(client: FeedClient) -> str:
     items = [arcgis.fetch_item(client, item_id) for item_id in CSV_ITEM_IDS.values()]
     items.append(_find_inventory_item(client))
     with validate_structure(arcgis.PORTAL_URL):
         return " ".join(str(item["modified"]) for item in items)
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     version = fetch_version(client)
     for file_name, item_id in CSV_ITEM_IDS.items():
         arcgis.download_item_data(client, item_id, directory / file_name)
@@ -49,7 +47,7 @@ def download_files(client: httpx.Client, directory: Path) -> None:
         raise FeedError("an ArcGIS item changed during the download")
 
 
-def _find_inventory_item(client: httpx.Client) -> Mapping[str, Any]:
+def _find_inventory_item(client: FeedClient) -> Mapping[str, Any]:
     items = arcgis.search_items(client, INVENTORY_QUERY)
     with validate_structure(arcgis.PORTAL_URL):
         for item in items:
@@ -59,7 +57,7 @@ def _find_inventory_item(client: httpx.Client) -> Mapping[str, Any]:
     raise FeedError(f"no ArcGIS item has the title {INVENTORY_TITLE!r}")
 
 
-def _fetch_inventory_features(client: httpx.Client) -> list[dict[str, Any]]:
+def _fetch_inventory_features(client: FeedClient) -> list[dict[str, Any]]:
     item = _find_inventory_item(client)
     with validate_structure(arcgis.PORTAL_URL):
         item_id, service_url = item["id"], None if item["type"] == "CSV" else item["url"]

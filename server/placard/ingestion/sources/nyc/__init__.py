@@ -4,8 +4,6 @@ from collections.abc import Iterator
 from datetime import date
 from pathlib import Path
 
-import httpx
-
 from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.csv_table import read_csv_file
 from placard.ingestion.readers.rejections import RejectedRows
@@ -22,6 +20,7 @@ from placard.ingestion.readers.violation_rows import (
     sort_violations,
 )
 from placard.ingestion.records import InspectionRecord, ParseReport, PlaceRecord, ViolationRecord
+from placard.ingestion.source import FeedClient
 from placard.ingestion.sources.common import INSPECTIONS_FILE_NAME, create_us_source
 from placard.ingestion.sources.nyc.cuisines import get_business_type
 from placard.ingestion.sources.nyc.visits import (
@@ -53,7 +52,7 @@ ZIP_PREFIXES = ("10", "11")
 CRITICAL_FLAGS = {"Critical": True, "Not Critical": False}
 
 
-def download_files(client: httpx.Client, directory: Path) -> None:
+def download_files(client: FeedClient, directory: Path) -> None:
     DATASET.download_csv(client, directory / INSPECTIONS_FILE_NAME)
 
 
