@@ -6,9 +6,8 @@ import subprocess
 import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import Annotated
 
-import typer
+import click
 import uvicorn
 from alembic import command
 from sqlalchemy import select
@@ -45,7 +44,7 @@ def has_places(settings: Settings) -> bool:
 
 
 def load_sample_feeds() -> None:
-    typer.echo("The database is empty: loading fictional sample feeds.")
+    click.echo("The database is empty: loading fictional sample feeds.")
     with TemporaryDirectory() as directory:
         feed_directory = Path(directory)
         write_sample_feeds(feed_directory, datetime.datetime.now(datetime.UTC).date())
@@ -58,13 +57,13 @@ def load_sample_feeds() -> None:
             )
 
 
-def serve_api(
-    host: str = "127.0.0.1",
-    port: int = 8000,
-    acceptance: Annotated[
-        bool, typer.Option(help=f"Recreate and use the database {ACCEPTANCE_DATABASE_NAME}.")
-    ] = False,
-) -> None:
+@click.command()
+@click.option("--host", default="127.0.0.1")
+@click.option("--port", default=8000)
+@click.option(
+    "--acceptance", is_flag=True, help=f"Recreate and use the database {ACCEPTANCE_DATABASE_NAME}."
+)
+def serve_api(host: str, port: int, acceptance: bool) -> None:
     """Create and migrate the database, load sample feeds if it is empty, and serve the API."""
     try:
         settings = Settings()
@@ -89,4 +88,4 @@ def serve_api(
 
 
 if __name__ == "__main__":
-    typer.run(serve_api)
+    serve_api()

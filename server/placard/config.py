@@ -1,13 +1,24 @@
-"""Settings, read from environment variables."""
+"""The settings that every process shares, read from environment variables."""
 
+import os
+from dataclasses import dataclass, field
 from functools import cache
 
-from pydantic_settings import BaseSettings
 from sqlalchemy import URL, make_url
 
 
-class Settings(BaseSettings):
-    database_url: str = "postgresql:///placard"
+class InvalidSettingError(Exception):
+    """The message names the environment variable."""
+
+
+def _read_database_url() -> str:
+    return os.environ.get("DATABASE_URL", "postgresql:///placard")
+
+
+# Not a pydantic model: that import would add a tenth to the load time of a small feed.
+@dataclass(frozen=True)
+class Settings:
+    database_url: str = field(default_factory=_read_database_url)
 
     def get_sqlalchemy_url(self) -> URL:
         """Return `database_url` with the psycopg driver selected."""

@@ -4,9 +4,9 @@ import logging
 from concurrent.futures import BrokenExecutor
 
 import psycopg
-from pydantic import ValidationError
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
+from placard.config import InvalidSettingError
 from placard.ingestion.locking import SourceLockedError
 from placard.ingestion.source import FeedError
 
@@ -25,10 +25,7 @@ def describe_failure(error: BaseException) -> str:
             return f"the database at DATABASE_URL failed: {first_line}"
         case ArgumentError():
             return f"DATABASE_URL is invalid: {error}"
-        case ValidationError() if error.title.endswith("Settings"):
-            problem = error.errors()[0]
-            return f"{str(problem['loc'][0]).upper()} is invalid: {problem['msg']}"
-        case FeedError() | SourceLockedError() | OSError():
+        case FeedError() | InvalidSettingError() | SourceLockedError() | OSError():
             return str(error)
         case BrokenExecutor():
             return "a worker process was terminated during a load"

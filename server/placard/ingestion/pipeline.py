@@ -39,13 +39,17 @@ ProgressCallback = Callable[[float, str], None]
 """Takes the completed fraction of a source and a description of the current step."""
 
 
+def ignore_progress(fraction: float, step: str) -> None:
+    pass
+
+
 @dataclass(frozen=True)
 class IngestOptions:
     input_directory: Path | None = None
     """The directory that holds the source's files. None downloads them."""
     allow_shrink: bool = False
     skip_unchanged: bool = False
-    on_progress: ProgressCallback = lambda fraction, step: None
+    on_progress: ProgressCallback = ignore_progress
 
 
 def ingest_source(engine: Engine, source: Source, options: IngestOptions) -> SourceResult:

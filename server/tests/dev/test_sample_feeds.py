@@ -1,7 +1,7 @@
 import datetime
 
 import pytest
-from typer.testing import CliRunner
+from click.testing import CliRunner
 
 from dev.sample_feeds.generator import write_sample_feeds
 from dev.sample_feeds.known_places import KNOWN_PLACES

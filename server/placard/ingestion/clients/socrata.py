@@ -1,13 +1,11 @@
 """Data sets on Socrata portals, read through the `/resource/<id>` endpoints."""
 
+import os
 import shutil
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any, BinaryIO
-
-from pydantic import SecretStr
-from pydantic_settings import BaseSettings
 
 from placard.ingestion.clients.http import download_file, fetch_json
 from placard.ingestion.readers.csv_table import count_csv_rows
@@ -15,11 +13,6 @@ from placard.ingestion.readers.json_document import validate_structure
 from placard.ingestion.source import FeedClient, FeedError, QueryParameters
 
 REPLICA_VERSION_HEADER = "X-SODA2-Truth-Last-Modified"
-
-
-class SocrataSettings(BaseSettings):
-    socrata_app_token: SecretStr | None = None
-    """Optional. Without it, a portal throttles requests by IP address."""
 
 
 @dataclass(frozen=True)
@@ -103,8 +96,9 @@ class SocrataDataset:
 
 
 def _get_headers() -> dict[str, str]:
-    token = SocrataSettings().socrata_app_token
-    return {"X-App-Token": token.get_secret_value()} if token else {}
+    # Without a token, a portal throttles requests by IP address.
+    token = os.environ.get("SOCRATA_APP_TOKEN")
+    return {"X-App-Token": token} if token else {}
 
 
 def _append_page(page_path: Path, output: BinaryIO) -> bytes:

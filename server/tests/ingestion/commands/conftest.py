@@ -8,7 +8,7 @@ from datetime import date
 from pathlib import Path
 
 import pytest
-from typer.testing import CliRunner
+from click.testing import CliRunner
 
 from dev.sample_feeds.generator import write_sample_feeds
 from placard.cli import app

@@ -1,14 +1,14 @@
 """The `placard ingest-boundaries` command."""
 
 from pathlib import Path
-from typing import Annotated
 
-import typer
-from pydantic import ValidationError
+import click
 from sqlalchemy.exc import ArgumentError
 
 from placard.areas.catalog import AREAS_BY_ID
-from placard.config import Settings
+from placard.commands.errors import print_error
+from placard.commands.settings import read_settings
+from placard.config import InvalidSettingError, Settings
 from placard.ingestion.boundaries.layers import BoundarySettings, Layer, define_layers
 from placard.ingestion.boundaries.pipeline import find_layer_file, ingest_area_boundaries
 from placard.ingestion.failures import describe_failure
@@ -16,28 +16,12 @@ from placard.ingestion.origin import open_origin
 from placard.job_engine import create_job_engine
 
 
-def ingest_boundaries(
-    input_directory: Annotated[
-        Path | None,
-        typer.Option(
-            exists=True,
-            file_okay=False,
-            help="Load downloaded GeoJSON files. An area with no file is left as stored.",
-        ),
-    ] = None,
-    allow_shrink: Annotated[
-        bool,
-        typer.Option(
-            "--allow-shrink",
-            help="Accept an area that has lost more than 20% of its neighborhoods.",
-        ),
-    ] = False,
-) -> None:
-    """Download and load neighborhood boundaries, and assign places to them."""
+def run_ingest_boundaries(input_directory: Path | None, *, allow_shrink: bool) -> None:
     try:
-        all_layers, engine = define_layers(BoundarySettings()), create_job_engine(Settings())
-    except (ArgumentError, ValidationError) as error:
-        raise typer.BadParameter(describe_failure(error)) from error
+        all_layers = define_layers(read_settings(BoundarySettings))
+        engine = create_job_engine(Settings())
+    except (ArgumentError, InvalidSettingError) as error:
+        raise click.BadParameter(describe_failure(error)) from error
     layers_by_area = _select_layers(all_layers, input_directory)
     has_failure = False
     with open_origin(input_directory) as origin:
@@ -49,15 +33,15 @@ def ingest_boundaries(
                 )
             except Exception as error:
                 has_failure = True
-                typer.secho(f"Error: {area_id}: {describe_failure(error)}", fg="red", err=True)
+                print_error(f"{area_id}: {describe_failure(error)}")
             else:
-                typer.echo(
+                click.echo(
                     f"{area_id}: {load.neighborhood_count:,} neighborhoods, "
                     f"{load.reassigned_place_count:,} places reassigned"
                 )
     engine.dispose()
     if has_failure:
-        raise typer.Exit(1)
+        raise SystemExit(1)
 
 
 def _select_layers(
@@ -71,7 +55,7 @@ def _select_layers(
         if any(find_layer_file(input_directory, layer) for layer in layers)
     }
     if not selected:
-        raise typer.BadParameter(
+        raise click.BadParameter(
             f"{input_directory} has no boundary file, such as chicago-community-areas.geojson",
             param_hint="--input-directory",
         )
