@@ -8,7 +8,7 @@ from pathlib import Path
 import click
 
 from placard.ingestion.source import Source
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import SOURCE_IDS, import_source
 
 DIRECTORY = click.Path(exists=True, file_okay=False, path_type=Path)
 
@@ -18,7 +18,7 @@ def app() -> None:
     """Load official food hygiene data into the database at DATABASE_URL."""
 
 
-@app.command(epilog=f"Without a SOURCE, all are loaded: {', '.join(SOURCES)}.")
+@app.command(epilog=f"Without a SOURCE, all are loaded: {', '.join(SOURCE_IDS)}.")
 @click.argument("source_ids", metavar="[SOURCE]...", nargs=-1)
 @click.option(
     "--input-directory",
@@ -66,9 +66,9 @@ def schedule() -> None:
 
 def _select_sources(source_ids: tuple[str, ...]) -> list[Source]:
     for source_id in source_ids:
-        if source_id not in SOURCES:
+        if source_id not in SOURCE_IDS:
             raise click.BadParameter(
-                f"unknown source {source_id!r}; expected one of {', '.join(SOURCES)}",
+                f"unknown source {source_id!r}; expected one of {', '.join(SOURCE_IDS)}",
                 param_hint="SOURCE",
             )
-    return [SOURCES[source_id] for source_id in dict.fromkeys(source_ids or SOURCES)]
+    return [import_source(source_id) for source_id in dict.fromkeys(source_ids or SOURCE_IDS)]

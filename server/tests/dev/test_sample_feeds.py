@@ -9,7 +9,7 @@ from dev.sample_feeds.records import Outcome
 from placard.areas.catalog import AREA_DEFINITIONS, AREAS_BY_ID
 from placard.cli import app
 from placard.ingestion.records import ParseReport
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import SOURCE_IDS, import_source
 
 TODAY = datetime.date(2026, 6, 15)
 VERDICTS = {
@@ -51,13 +51,13 @@ def test_output_is_reproducible(sample_directory, tmp_path):
     assert read_files(tmp_path) == read_files(sample_directory)
 
 
-@pytest.mark.parametrize("source_id", SOURCES)
+@pytest.mark.parametrize("source_id", SOURCE_IDS)
 def test_parser_recognizes_every_value(sample_directory, source_id):
     directory, report = sample_directory / source_id, ParseReport()
 
     records = [
         record
-        for partition in SOURCES[source_id].partitions
+        for partition in import_source(source_id).partitions
         if (directory / partition.file_names[0]).exists()
         for record in partition.parse(directory, report)
     ]

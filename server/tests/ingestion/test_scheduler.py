@@ -13,7 +13,7 @@ from placard.ingestion.pipeline import IngestOptions, ingest_source
 from placard.ingestion.scheduler import RETRY_DELAY, create_scheduler
 from placard.ingestion.schedules import get_next_run_time, is_source_due
 from placard.ingestion.source import FeedError
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import SOURCE_IDS, import_all_sources
 from placard.models import SourceRun
 from tests.support.database import fetch_places, fetch_rows
 from tests.support.fake_source import FakeFeed, create_fake_source
@@ -118,7 +118,7 @@ class TestScheduler:
         assert fetch_rows(engine, Event) == []
 
 
-@pytest.mark.parametrize("source", SOURCES.values(), ids=SOURCES)
+@pytest.mark.parametrize("source", import_all_sources(), ids=SOURCE_IDS)
 def test_every_schedule_fires_and_names_its_weekdays(source):
     weekdays = source.cron_expression.split()[4]
 

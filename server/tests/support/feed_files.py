@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from placard.ingestion.records import ParseReport
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import import_source
 
 
 def parse_directory(source_id, directory, report=None):
     """Return the places of the source's first partition by `source_record_id`."""
-    places = SOURCES[source_id].partitions[0].parse(directory, report or ParseReport())
+    places = import_source(source_id).partitions[0].parse(directory, report or ParseReport())
     return {place.source_record_id: place for place in places}
 
 

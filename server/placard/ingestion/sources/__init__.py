@@ -1,18 +1,26 @@
 """One module per feed. Each downloads into a directory and parses that directory into records."""
 
+from importlib import import_module
+
 from placard.ingestion.source import Source
-from placard.ingestion.sources import (
-    austin,
-    boston,
-    chicago,
-    fsa,
-    king_county,
-    las_vegas,
-    los_angeles,
-    nyc,
+
+SOURCE_IDS = (
+    "nyc",
+    "chicago",
+    "los-angeles",
+    "las-vegas",
+    "king-county",
+    "austin",
+    "boston",
+    "fsa",
 )
 
-SOURCES: dict[str, Source] = {
-    module.SOURCE.id: module.SOURCE
-    for module in (nyc, chicago, los_angeles, las_vegas, king_county, austin, boston, fsa)
-}
+
+def import_source(source_id: str) -> Source:
+    """Return the `SOURCE` of the module named `source_id`, with underscores for hyphens."""
+    source: Source = import_module(f"{__name__}.{source_id.replace('-', '_')}").SOURCE
+    return source
+
+
+def import_all_sources() -> list[Source]:
+    return [import_source(source_id) for source_id in SOURCE_IDS]

@@ -11,6 +11,7 @@ from placard.ingestion.clients.socrata import SocrataDataset
 from placard.ingestion.readers.csv_table import CsvLayout, Row, read_csv_file
 from placard.ingestion.readers.rejections import RejectedRows
 from placard.ingestion.readers.values import (
+    clean_label,
     clean_text,
     format_locality,
     parse_coordinates,
@@ -78,7 +79,7 @@ def _parse_visit(row: Row) -> Visit:
     parse_required_text(place_values[0], "name")
     # Zero is a placeholder for a visit without a score.
     score = parse_score(score_text) or 0
-    visit_type = clean_text(type_text).capitalize()
+    visit_type = clean_label(type_text).capitalize()
     is_follow_up = visit_type.startswith("Follow")
     return Visit(parse_date(date_text), score != 0, is_follow_up, -score, visit_type, place_values)
 

@@ -4,7 +4,7 @@ import pytest
 from werkzeug import Response
 
 from placard.ingestion.source import FeedError
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import import_source
 from placard.ingestion.sources.los_angeles.download import CSV_ITEM_IDS
 from tests.support import feed_files
 from tests.support.feed_files import parse_directory
@@ -27,7 +27,7 @@ def create_csv(tmp_path_factory):
 @pytest.fixture
 def download_places(http_client, tmp_path):
     def download_and_parse(source_id):
-        partition = SOURCES[source_id].partitions[0]
+        partition = import_source(source_id).partitions[0]
         partition.download(http_client, tmp_path)
         assert {path.name for path in tmp_path.iterdir()} == set(partition.file_names)
         return parse_directory(source_id, tmp_path)
@@ -36,7 +36,7 @@ def download_places(http_client, tmp_path):
 
 
 def fetch_version(source_id, http_client):
-    return SOURCES[source_id].partitions[0].fetch_version(http_client)
+    return import_source(source_id).partitions[0].fetch_version(http_client)
 
 
 @pytest.mark.parametrize(

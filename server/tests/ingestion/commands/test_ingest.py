@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from placard.areas.catalog import AREAS_BY_ID
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import SOURCE_IDS
 from placard.places.models import MapPoint
 from tests.support.database import fetch_places, fetch_rows
 
@@ -21,7 +21,7 @@ def test_second_run_changes_nothing(run_placard, feed_directory):
 
     result = run_placard("ingest", "--input-directory", feed_directory)
 
-    assert result.stdout.count(": 0 added, 0 changed, 0 removed, 0 rejected") == len(SOURCES)
+    assert result.stdout.count(": 0 added, 0 changed, 0 removed, 0 rejected") == len(SOURCE_IDS)
 
 
 def test_directory_of_one_source_is_loaded(engine, run_placard, feed_directory):

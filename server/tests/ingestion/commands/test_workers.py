@@ -10,7 +10,7 @@ from sqlalchemy import text
 
 from placard.ingestion.pipeline import MIN_PARALLEL_PARTITION_COUNT
 from placard.ingestion.source import FeedError
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import import_source
 from placard.ingestion.workers import (
     WORKER_PROCESS_COUNT,
     LoadTask,
@@ -20,7 +20,7 @@ from placard.ingestion.workers import (
 from tests.support.database import fetch_lock_pids, fetch_places
 from tests.support.waiting import wait_until
 
-PARTITIONS = SOURCES["fsa"].partitions[:MIN_PARALLEL_PARTITION_COUNT]
+PARTITIONS = import_source("fsa").partitions[:MIN_PARALLEL_PARTITION_COUNT]
 
 
 @pytest.fixture

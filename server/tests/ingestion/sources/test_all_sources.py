@@ -7,7 +7,7 @@ from apscheduler.triggers.cron import CronTrigger
 
 from placard.areas.catalog import AREA_DEFINITIONS
 from placard.ingestion.source import FeedError
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import import_all_sources
 from tests.support import feed_files
 from tests.support.feed_files import parse_directory, write_features
 
@@ -74,13 +74,13 @@ def source(request, tmp_path):
 def test_partitions_cover_each_area_under_its_source():
     assert {
         (source.id, partition.area_id)
-        for source in SOURCES.values()
+        for source in import_all_sources()
         for partition in source.partitions
     } == {(area.publisher.source_id, area.id) for area in AREA_DEFINITIONS}
 
 
 def test_every_schedule_is_a_valid_trigger():
-    for source in SOURCES.values():
+    for source in import_all_sources():
         assert CronTrigger.from_crontab(source.cron_expression, source.time_zone)
 
 

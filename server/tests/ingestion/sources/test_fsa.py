@@ -5,7 +5,7 @@ from datetime import date
 import pytest
 
 from placard.ingestion.source import FeedError
-from placard.ingestion.sources import SOURCES
+from placard.ingestion.sources import import_source
 from placard.ingestion.sources.fsa.address import parse_address
 from tests.support.feed_files import (
     FSA_ESTABLISHMENT,
@@ -36,7 +36,7 @@ def parse_place(parse_text):
 
 
 def test_each_of_50_authorities_is_a_partition():
-    partitions = {partition.file_names: partition for partition in SOURCES["fsa"].partitions}
+    partitions = {partition.file_names: partition for partition in import_source("fsa").partitions}
     assert Counter(partition.area_id for partition in partitions.values()) == {
         "gb-london": 33,
         "gb-manchester": 10,
