@@ -13,6 +13,7 @@ def show_progress(title: str) -> Iterator[ProgressCallback]:
     if not sys.stderr.isatty():
         yield ignore_progress
         return
+    # Imported here, because most loads run without a terminal.
     from rich.console import Console
     from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
 

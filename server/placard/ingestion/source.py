@@ -26,7 +26,7 @@ class FeedClient(Protocol):
     """A protocol, so that a process that only parses files does not import httpx."""
 
     def copy_response(self, request: FeedRequest, output: BinaryIO) -> Mapping[str, str]:
-        """Write the body to `output` and return the headers, or raise FeedError."""
+        """Write the body to `output`, and return the headers as a case-insensitive mapping."""
 
 
 @dataclass(frozen=True)

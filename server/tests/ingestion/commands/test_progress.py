@@ -1,0 +1,24 @@
+import io
+
+from placard.commands.progress import show_progress
+
+
+class Terminal(io.StringIO):
+    def isatty(self):
+        return True
+
+
+def report_step(monkeypatch, stderr):
+    monkeypatch.setenv("TERM", "xterm")
+    monkeypatch.setattr("sys.stderr", stderr)
+    with show_progress("nyc") as on_progress:
+        on_progress(0.5, "nyc: indexing")
+    return stderr.getvalue()
+
+
+def test_terminal_shows_the_current_step(monkeypatch):
+    assert "nyc: indexing" in report_step(monkeypatch, Terminal())
+
+
+def test_redirected_output_has_no_progress_bar(monkeypatch):
+    assert report_step(monkeypatch, io.StringIO()) == ""
