@@ -7,9 +7,8 @@ from typing import NamedTuple
 
 from sqlalchemy import Connection, func, select
 
-from placard.areas.catalog import AreaDefinition
+from placard.areas.catalog import AREAS_BY_ID
 from placard.geometry import Coordinates
-from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.content import InvalidRecordError, PlaceContent, build_content
 from placard.ingestion.guards import FeedTotals
 from placard.ingestion.identity import (
@@ -59,23 +58,21 @@ def _fetch_stored_places(connection: Connection, partition_id: str) -> dict[str,
 class PartitionSynchronizer:
     """Makes a partition's places equal to a feed, writing only the differences."""
 
-    def __init__(
-        self, connection: Connection, partition_id: str, area: AreaDefinition, report: ParseReport
-    ) -> None:
+    def __init__(self, connection: Connection, writer: PlaceWriter, report: ParseReport) -> None:
         self.totals = FeedTotals()
         self._connection = connection
-        self._area = area
+        self._area = AREAS_BY_ID[writer.changes.area_id]
         self._report = report
-        self._assess_grade = cache(area.publisher.grading.assess_grade)
-        self._writer = PlaceWriter(connection, partition_id, area.id)
-        self._stored_by_key = _fetch_stored_places(connection, partition_id)
+        self._assess_grade = cache(self._area.publisher.grading.assess_grade)
+        self._writer = writer
+        self._stored_by_key = _fetch_stored_places(connection, writer.changes.partition_id)
         self._accepted_keys: set[str] = set()
         self._rejected_keys: set[str] = set()
         self._batch = Batch([], {})
         # Whether one of these continues a stored place is known only at the end of the feed.
         self._reissue_candidates: list[PlaceContent] = []
 
-    def apply_records(self, records: Iterable[PlaceRecord]) -> PlaceChanges:
+    def apply_records(self, records: Iterable[PlaceRecord]) -> None:
         # A second thread writes one batch while this one parses and hashes the next. Only that
         # thread uses the connection until the executor has shut down.
         with ThreadPoolExecutor(1) as executor:
@@ -91,7 +88,6 @@ class PartitionSynchronizer:
         # Deleting last keeps the ID of a removed place from passing to an added one.
         self._write_batch(self._batch)
         self._writer.delete_places(removed_ids)
-        return self._writer.changes
 
     def _apply_or_reject_record(self, record: PlaceRecord) -> None:
         try:

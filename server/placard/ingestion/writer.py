@@ -8,13 +8,13 @@ from typing import Any
 from psycopg.types.json import Jsonb
 from sqlalchemy import Connection, func, select, text
 
-from placard.geometry import Coordinates
 from placard.grading.rules import VERDICT_VERSION
 from placard.ingestion.bulk import VALUES, bind_values, open_copy
 from placard.ingestion.changes import PlaceChanges
 from placard.ingestion.content import PlaceContent
 from placard.ingestion.records import ComponentScoreRecord
-from placard.neighborhoods.assignment import find_neighborhoods
+from placard.neighborhoods.assignment import fetch_neighborhood_names, find_neighborhoods
+from placard.search.entries import SearchablePlace
 
 Row = tuple[Any, ...]
 ContentsById = Mapping[str, PlaceContent]
@@ -77,7 +77,10 @@ class PlaceWriter:
 
     def __init__(self, connection: Connection, partition_id: str, area_id: str) -> None:
         self.changes = PlaceChanges(partition_id, area_id)
+        # Kept for the search index, which would otherwise read them back.
+        self.place_batches: list[list[SearchablePlace]] = []
         self._connection = connection
+        self._neighborhood_names = fetch_neighborhood_names(connection, area_id)
         self._updated_at = connection.scalar(select(func.now()))
 
     def write_places(self, additions: ContentsById, updates: ContentsById) -> None:
@@ -86,13 +89,13 @@ class PlaceWriter:
         if not contents:
             return
         self._delete_rows(list(updates))
-        points = {content.record.coordinates for content in contents.values()}
-        neighborhood_ids = find_neighborhoods(
-            self._connection, self.changes.area_id, list(filter(None, points))
-        )
+        neighborhood_ids = self._find_neighborhood_ids(contents)
         self._copy_rows("inspections", INSPECTION_COLUMN_TYPES, _generate_inspection_rows(contents))
         self._copy_rows(
             "places", PLACE_COLUMN_TYPES, self._generate_place_rows(contents, neighborhood_ids)
+        )
+        self.place_batches.append(
+            list(self._generate_searchable_places(contents, neighborhood_ids))
         )
         self.changes.added_ids.extend(additions)
         self.changes.changed_ids.extend(updates)
@@ -101,17 +104,29 @@ class PlaceWriter:
         self._delete_rows(place_ids)
         self.changes.removed_ids.extend(place_ids)
 
+    def _find_neighborhood_ids(self, contents: ContentsById) -> dict[str, str | None]:
+        """Return the neighborhood ID by place ID, for the places that have coordinates."""
+        points = {
+            place_id: content.record.coordinates
+            for place_id, content in contents.items()
+            if content.record.coordinates
+        }
+        ids_by_point = find_neighborhoods(
+            self._connection, self.changes.area_id, set(points.values())
+        )
+        return {place_id: ids_by_point[point] for place_id, point in points.items()}
+
     def _delete_rows(self, place_ids: Sequence[str]) -> None:
         if place_ids:
             self._connection.execute(DELETE_INSPECTIONS, bind_values(place_ids))
             self._connection.execute(DELETE_PLACES, bind_values(place_ids))
 
     def _generate_place_rows(
-        self, contents: ContentsById, neighborhood_ids: Mapping[Coordinates, str | None]
+        self, contents: ContentsById, neighborhood_ids: Mapping[str, str | None]
     ) -> Iterator[Row]:
         for place_id, (record, verdict, status, digest) in contents.items():
-            point, scores = record.coordinates, record.component_scores
-            lat, lng = point or (None, None)
+            scores = record.component_scores
+            lat, lng = record.coordinates or (None, None)
             yield (
                 place_id,
                 self.changes.area_id,
@@ -126,7 +141,7 @@ class PlaceWriter:
                 record.postcode,
                 lat,
                 lng,
-                neighborhood_ids[point] if point else None,
+                neighborhood_ids.get(place_id),
                 record.source_grade,
                 record.source_score,
                 verdict,
@@ -138,6 +153,26 @@ class PlaceWriter:
                 any(inspection.violations for inspection in record.inspections),
                 digest,
                 self._updated_at,
+            )
+
+    def _generate_searchable_places(
+        self, contents: ContentsById, neighborhood_ids: Mapping[str, str | None]
+    ) -> Iterator[SearchablePlace]:
+        for place_id, (record, _, _, _) in contents.items():
+            lat, lng = record.coordinates or (None, None)
+            neighborhood_id = neighborhood_ids.get(place_id)
+            yield SearchablePlace(
+                place_id,
+                self.changes.area_id,
+                record.name,
+                record.alternative_names,
+                record.is_food_shop,
+                lat,
+                lng,
+                record.street_address,
+                record.locality,
+                record.postcode,
+                self._neighborhood_names[neighborhood_id] if neighborhood_id else None,
             )
 
     def _copy_rows(

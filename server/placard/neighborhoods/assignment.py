@@ -94,6 +94,11 @@ def find_neighborhoods(
     return dict(zip(points, neighborhood_ids, strict=True))
 
 
+def fetch_neighborhood_names(connection: Connection, area_id: str) -> dict[str, str]:
+    query = select(Neighborhood.id, Neighborhood.name).where(Neighborhood.area_id == area_id)
+    return {row.id: row.name for row in connection.execute(query)}
+
+
 def assign_places(connection: Connection, place_ids: Sequence[str]) -> Sequence[str]:
     """Return the IDs of the places whose neighborhood changed."""
     return connection.scalars(ASSIGN_PLACES, {"place_ids": list(place_ids)}).all()

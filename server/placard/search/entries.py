@@ -3,13 +3,14 @@
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 from placard.areas.catalog import AREAS_BY_ID
 from placard.areas.informal_names import get_informal_names
 from placard.search.cells import format_position_terms
 from placard.search.words import (
     MAX_NAMES_PER_PLACE,
+    MIN_VOCABULARY_WORD_LENGTH,
     UNINDEXED_ADDRESS_WORDS,
     format_key_terms,
     get_address_term,
@@ -24,10 +25,19 @@ AREA_ALIASES = {"us-nyc": "NYC", "us-los-angeles": "LA"}
 FOOD_SHOP_PRIORITY = 1
 ALTERNATIVE_NAME_PRIORITY = 2
 
-PLACE_COLUMNS = """
-    places.id, places.area_id, places.name, alternative_names, is_food_shop, lat, lng,
-    street_address, locality, postcode, neighborhoods.name
-"""
+
+class SearchablePlace(NamedTuple):
+    id: str
+    area_id: str
+    name: str
+    alternative_names: Sequence[str]
+    is_food_shop: bool
+    lat: float | None
+    lng: float | None
+    street_address: str
+    locality: str | None
+    postcode: str | None
+    neighborhood_name: str | None
 
 
 class Entry(NamedTuple):
@@ -43,14 +53,25 @@ class Entry(NamedTuple):
     address_parts: str
 
 
-def create_entries(places: Iterable[Sequence[Any]]) -> list[Entry]:
-    return [entry for place in places for entry in _generate_entries(place)]
+class EntryBatch(NamedTuple):
+    entries: list[Entry]
+    vocabulary: set[str]
+    """The words of `entries` that can correct a misspelling."""
 
 
-def _generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
-    """Yield one entry per distinct name of `place`, a row of `PLACE_COLUMNS`."""
-    place_id, area_id, displayed_name, alternative_names, is_food_shop, lat, lng, *address = place
-    address_parts, address_terms = _parse_address(area_id, *address)
+def create_entry_batch(places: Iterable[SearchablePlace]) -> EntryBatch:
+    entries = [entry for place in places for entry in _generate_entries(place)]
+    words = set(" ".join([entry.words for entry in entries]).split())
+    vocabulary = {
+        word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()
+    }
+    return EntryBatch(entries, vocabulary)
+
+
+def _generate_entries(place: SearchablePlace) -> Iterator[Entry]:
+    """Yield one entry per distinct name of `place`."""
+    place_id, area_id, displayed_name, alternative_names, is_food_shop, lat, lng = place[:7]
+    address_parts, address_terms = _parse_address(place)
     address_words = address_parts.replace(",", " ")
     priority = shop_priority = FOOD_SHOP_PRIORITY if is_food_shop else 0
     names = dict.fromkeys(map(normalize_search_text, [displayed_name, *alternative_names]))
@@ -59,23 +80,18 @@ def _generate_entries(place: Sequence[Any]) -> Iterator[Entry]:
         name_words = " ".join(canonical_words)
         words = name_words + address_words
         terms = " ".join([*list_name_terms(canonical_words), address_terms])
-        if lat is not None and not is_food_shop:
+        if lat is not None and lng is not None and not is_food_shop:
             # Only a nearby search looks these up.
             terms += f" {format_key_terms(name)} {format_position_terms(lat, lng)}"
         yield Entry(place_id, name, priority, area_id, name_words, words, terms, address_parts)
         priority = shop_priority + ALTERNATIVE_NAME_PRIORITY
 
 
-def _parse_address(
-    area_id: str,
-    street_address: str,
-    locality: str | None,
-    postcode: str | None,
-    neighborhood_name: str | None,
-) -> tuple[str, str]:
+def _parse_address(place: SearchablePlace) -> tuple[str, str]:
     """Return the value of `address_parts` and the terms of an address."""
-    parts, terms = _parse_region(area_id, locality, neighborhood_name)
-    for house_number, street in [*ADDRESS_LINE.findall(street_address), ("", postcode or "")]:
+    parts, terms = _parse_region(place.area_id, place.locality, place.neighborhood_name)
+    lines = [*ADDRESS_LINE.findall(place.street_address), ("", place.postcode or "")]
+    for house_number, street in lines:
         street_words, street_terms = _parse_address_part(street)
         parts += f",{street_words}"
         terms += f" {street_terms}"

@@ -1,19 +1,19 @@
 """The incremental maintenance of the search index."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from typing import Any
 
 from sqlalchemy import Connection, text
 
 from placard.ingestion.bulk import VALUES, bind_values, open_copy
-from placard.search.entries import PLACE_COLUMNS, Entry, create_entries
+from placard.search.entries import Entry, EntryBatch, SearchablePlace, create_entry_batch
 from placard.search.models import SearchEntry
-from placard.search.words import HEAD_LENGTH, MIN_VOCABULARY_WORD_LENGTH
+from placard.search.words import HEAD_LENGTH
 
 BATCH_PLACE_COUNT = 2_000
 
 SELECT_PLACES = text(f"""
-    SELECT {PLACE_COLUMNS}
+    SELECT places.id, places.area_id, places.name, alternative_names, is_food_shop, lat, lng,
+           street_address, locality, postcode, neighborhoods.name
     FROM places LEFT JOIN neighborhoods ON neighborhoods.id = places.neighborhood_id
     WHERE places.id = ANY({VALUES})
 """)
@@ -51,16 +51,16 @@ LOCK_SHARED_TABLES = text("SELECT pg_advisory_xact_lock(hashtext('placard.search
 
 def fetch_place_batches(
     connection: Connection, place_ids: Sequence[str]
-) -> Iterator[Sequence[Sequence[Any]]]:
-    """Yield the arguments for `create_entries`. Neighborhoods must be assigned first."""
+) -> Iterator[list[SearchablePlace]]:
     for start in range(0, len(place_ids), BATCH_PLACE_COUNT):
         batch_ids = place_ids[start : start + BATCH_PLACE_COUNT]
-        yield connection.execute(SELECT_PLACES, bind_values(batch_ids)).all()
+        rows = connection.execute(SELECT_PLACES, bind_values(batch_ids))
+        yield [SearchablePlace._make(row) for row in rows]
 
 
 def reindex_places(connection: Connection, place_ids: Sequence[str]) -> None:
     """Replace the entries of `place_ids`, as after a change of their neighborhood."""
-    entry_batches = map(create_entries, fetch_place_batches(connection, place_ids))
+    entry_batches = map(create_entry_batch, fetch_place_batches(connection, place_ids))
     update_index(connection, place_ids, place_ids, entry_batches)
 
 
@@ -68,13 +68,16 @@ def update_index(
     connection: Connection,
     obsolete_ids: Sequence[str],
     current_ids: Sequence[str],
-    entry_batches: Iterable[Sequence[Entry]],
+    entry_batches: Iterable[EntryBatch],
 ) -> None:
     """Delete the entries of `obsolete_ids`, then add `entry_batches`, those of `current_ids`."""
     obsolete_names = list(set(connection.scalars(DELETE_ENTRIES, bind_values(obsolete_ids))))
     words: set[str] = set()
-    for entries in entry_batches:
-        words |= _insert_entries(connection, entries)
+    for batch in entry_batches:
+        with open_copy(connection, COPY_ENTRIES) as copy:
+            for entry in batch.entries:
+                copy.write_row(entry)
+        words |= batch.vocabulary
     connection.execute(MERGE_PENDING_TERMS)
 
     # Names and words are shared by all partitions, whose loads may run concurrently.
@@ -85,12 +88,3 @@ def update_index(
         # A minimum and a set of areas cannot be decremented, so these names are counted anew.
         connection.execute(DELETE_NAMES, bind_values(obsolete_names))
         connection.execute(COUNT_ENTRIES_OF_NAMES, bind_values(obsolete_names))
-
-
-def _insert_entries(connection: Connection, entries: Sequence[Entry]) -> set[str]:
-    """Write `entries`, and return their words that belong in the vocabulary."""
-    with open_copy(connection, COPY_ENTRIES) as copy:
-        for entry in entries:
-            copy.write_row(entry)
-    words = set(" ".join([entry.words for entry in entries]).split())
-    return {word for word in words if len(word) >= MIN_VOCABULARY_WORD_LENGTH and word.isalpha()}

@@ -163,7 +163,7 @@ class TestReload:
         assert fetch_places(engine) == {}
 
     def test_failed_refresh_of_derived_data_undoes_the_load(self, engine, monkeypatch):
-        def raise_error(connection, changes):
+        def raise_error(*arguments):
             raise RuntimeError("refresh failed")
 
         load_place(engine)
