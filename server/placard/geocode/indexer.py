@@ -32,9 +32,10 @@ INSERT_ENTRIES = text("""
 
 def fetch_addresses(connection: Connection, partition_id: str) -> list[LocatedAddress]:
     rows = connection.execute(
-        select(Place.street_address, Place.locality, Place.postcode, Place.lat, Place.lng).where(
-            Place.partition_id == partition_id
-        )
+        select(Place.street_address, Place.locality, Place.postcode, Place.lat, Place.lng)
+        .where(Place.partition_id == partition_id)
+        # Of equally common names or equally central points, an entry takes the first.
+        .order_by(Place.source_record_id)
     )
     return [
         (street_address, locality, postcode, (lat, lng))
