@@ -70,20 +70,21 @@ def create_entry_batch(places: Iterable[SearchablePlace]) -> EntryBatch:
 
 def _generate_entries(place: SearchablePlace) -> Iterator[Entry]:
     """Yield one entry per distinct name of `place`."""
-    place_id, area_id, displayed_name, alternative_names, is_food_shop, lat, lng = place[:7]
     address_parts, address_terms = _parse_address(place)
     address_words = address_parts.replace(",", " ")
-    priority = shop_priority = FOOD_SHOP_PRIORITY if is_food_shop else 0
-    names = dict.fromkeys(map(normalize_search_text, [displayed_name, *alternative_names]))
+    priority = shop_priority = FOOD_SHOP_PRIORITY if place.is_food_shop else 0
+    names = dict.fromkeys(map(normalize_search_text, [place.name, *place.alternative_names]))
     for name in list(names)[:MAX_NAMES_PER_PLACE]:
         canonical_words = get_canonical_words(name.split())
         name_words = " ".join(canonical_words)
         words = name_words + address_words
         terms = " ".join([*list_name_terms(canonical_words), address_terms])
-        if lat is not None and lng is not None and not is_food_shop:
+        if place.lat is not None and place.lng is not None and not place.is_food_shop:
             # Only a nearby search looks these up.
-            terms += f" {format_key_terms(name)} {format_position_terms(lat, lng)}"
-        yield Entry(place_id, name, priority, area_id, name_words, words, terms, address_parts)
+            terms += f" {format_key_terms(name)} {format_position_terms(place.lat, place.lng)}"
+        yield Entry(
+            place.id, name, priority, place.area_id, name_words, words, terms, address_parts
+        )
         priority = shop_priority + ALTERNATIVE_NAME_PRIORITY
 
 
