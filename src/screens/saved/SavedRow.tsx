@@ -12,6 +12,8 @@ import type { SavedPlace } from '../../services/storage/savedPlaceSchema';
 import { formatRowNote, formatRowSubtitle } from './snapshotText';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+// A row ignores taps until its spring ends, which by default is 0.3 s after it visibly stops.
+const SPRING_OPTIONS = { energyThreshold: 1e-4 };
 
 interface SavedRowProps {
   savedPlace: SavedPlace;
@@ -91,6 +93,7 @@ export const SavedRow = memo(function SwipeableSavedRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      animationOptions={SPRING_OPTIONS}
       onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableClose={handleClose}
       renderRightActions={() => (
