@@ -13,11 +13,13 @@ def show_progress(title: str) -> Iterator[ProgressCallback]:
     if not sys.stderr.isatty():
         yield ignore_progress
         return
-    # Imported here, because most loads run without a terminal.
+    # Imported here, so that a load without a terminal does not wait for it.
     from rich.console import Console
     from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
 
     columns = (BarColumn(), TimeElapsedColumn(), TextColumn("{task.description}"))
-    with Progress(*columns, console=Console(stderr=True), transient=True) as progress:
+    console = Console(stderr=True)
+    is_hidden = not console.is_interactive
+    with Progress(*columns, console=console, transient=True, disable=is_hidden) as progress:
         task_id = progress.add_task(title, total=1)
         yield lambda fraction, step: progress.update(task_id, completed=fraction, description=step)

@@ -8,8 +8,8 @@ class Terminal(io.StringIO):
         return True
 
 
-def report_step(monkeypatch, stderr):
-    monkeypatch.setenv("TERM", "xterm")
+def report_step(monkeypatch, stderr, terminal_type="xterm"):
+    monkeypatch.setenv("TERM", terminal_type)
     monkeypatch.setattr("sys.stderr", stderr)
     with show_progress("nyc") as on_progress:
         on_progress(0.5, "nyc: indexing")
@@ -22,3 +22,7 @@ def test_terminal_shows_the_current_step(monkeypatch):
 
 def test_redirected_output_has_no_progress_bar(monkeypatch):
     assert report_step(monkeypatch, io.StringIO()) == ""
+
+
+def test_terminal_without_cursor_control_has_no_progress_bar(monkeypatch):
+    assert report_step(monkeypatch, Terminal(), "dumb") == ""
