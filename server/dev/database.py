@@ -1,5 +1,7 @@
 """Creates development and test databases on the server at DATABASE_URL."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from alembic.config import Config
@@ -52,6 +54,19 @@ def select_database(settings: Settings, database_name: str) -> Settings:
     """Return settings for another database on the same server."""
     url = settings.get_sqlalchemy_url().set(database=database_name)
     return Settings(database_url=url.render_as_string(hide_password=False))
+
+
+@contextmanager
+def manage_database(suffix: str) -> Iterator[tuple[DatabaseServer, Settings]]:
+    """Yield the server and settings of `<name>_<suffix>`, which is dropped before and after."""
+    base_name = Settings().get_sqlalchemy_url().database
+    settings = select_database(Settings(), f"{base_name}_{suffix}")
+    server = DatabaseServer(settings)
+    server.drop_database()
+    try:
+        yield server, settings
+    finally:
+        server.drop_database()
 
 
 def create_alembic_config(settings: Settings) -> Config:
