@@ -15,7 +15,7 @@ def _read_database_url() -> str:
     return os.environ.get("DATABASE_URL", "postgresql:///placard")
 
 
-# Not a pydantic model: that import would add a tenth to the load time of a small feed.
+# Not a pydantic model: that import would add about 0.1 s to the start of every load.
 @dataclass(frozen=True)
 class Settings:
     database_url: str = field(default_factory=_read_database_url)

@@ -33,10 +33,7 @@ def portal(httpserver, feed_directory):
 @pytest.fixture
 def run_placard(settings, engine, httpserver, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setattr(
-        "placard.ingestion.clients.retrying.create_http_client",
-        lambda: create_loopback_client(httpserver),
-    )
+    monkeypatch.setattr(retrying, "create_http_client", lambda: create_loopback_client(httpserver))
     monkeypatch.setattr(retrying, "INITIAL_BACKOFF_SECONDS", 0)
     monkeypatch.setattr(king_county, "DATASET", replace(king_county.DATASET, page_size=1000))
     return lambda *arguments: CliRunner().invoke(
